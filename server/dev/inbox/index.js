@@ -1,0 +1,3 @@
+export async function startDevInbox() {
+  return { mailer: null, createFeature: () => ({}) };
+}

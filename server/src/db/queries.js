@@ -1,0 +1,34 @@
+const toCamelCase = (name) => name.replace(/_([a-z0-9])/g, (_, letter) => letter.toUpperCase());
+
+/** Runs `query` on a pool or client and returns its rows with camelCase keys. */
+export async function queryRows(db, query, values) {
+  const { fields, rows } = await db.query(query, values);
+  const keyPairs = fields.map(({ name }) => [toCamelCase(name), name]);
+  return rows.map((row) => Object.fromEntries(keyPairs.map(([key, column]) => [key, row[column]])));
+}
+
+/** Like `queryRows`, but returns the first row or null. */
+export async function queryRow(db, query, values) {
+  const [row = null] = await queryRows(db, query, values);
+  return row;
+}
+
+/** Runs `callback(client)` in a transaction and returns its result after COMMIT. */
+export async function runTransaction(pool, callback) {
+  const client = await pool.connect();
+  let rollbackError;
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch((cause) => {
+      rollbackError = cause;
+    });
+    throw error;
+  } finally {
+    // Passing an error destroys the connection instead of returning it to the pool.
+    client.release(rollbackError);
+  }
+}

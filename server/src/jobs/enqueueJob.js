@@ -1,0 +1,9 @@
+/** Enqueues a job. Pass the client of the transaction that causes it, so both commit together. */
+export async function enqueueJob(db, jobName, payload, { jobKey = null, maxAttempts = null } = {}) {
+  await db.query('SELECT graphile_worker.add_job($1, $2, job_key => $3, max_attempts => $4)', [
+    jobName,
+    JSON.stringify(payload),
+    jobKey,
+    maxAttempts,
+  ]);
+}

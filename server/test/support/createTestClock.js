@@ -1,0 +1,10 @@
+/** Creates a `clock` that follows real time, plus the offset that `advanceBy` accumulates. */
+export function createTestClock() {
+  let offsetMs = 0;
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    advanceBy(durationMs) {
+      offsetMs += durationMs;
+    },
+  };
+}
