@@ -1,0 +1,3 @@
+export function createScriptedSocket() {
+  return { openWebSocket: () => ({ send() {}, close() {} }) };
+}

@@ -1,0 +1,23 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { startRuntime } from '../../src/startRuntime';
+import { signedIn } from '../../src/store/sessionSlice';
+import { createBrowserServices } from './createBrowserServices';
+import './phone.css';
+
+async function startPreviewRuntime() {
+  const runtime = await startRuntime({
+    config: { apiUrl: `${location.origin}/api` },
+    services: createBrowserServices(),
+  });
+
+  // `#token=…` signs in as a user from POST /dev/users.
+  const token = new URLSearchParams(location.hash.slice(1)).get('token');
+  if (token) {
+    history.replaceState(null, '', location.pathname + location.search);
+    runtime.store.dispatch(signedIn({ token }));
+  }
+  return runtime;
+}
+
+createRoot(document.getElementById('root')).render(<App runtimePromise={startPreviewRuntime()} />);

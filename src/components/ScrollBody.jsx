@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook, GUTTER } from '../theme';
+
+// Room below the focused field for its error text.
+const FIELD_CLEARANCE = 48;
+
+/** The scrolling content of a stack screen. The focused field and `footer` stay above the keyboard. */
+export function ScrollBody({ footer, contentStyle, children, ...scrollViewProps }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, contentStyle]}
+        {...scrollViewProps}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 16 },
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,2 @@
+/** @type {import('../../navigation/areaRoutes').AreaRoutes} */
+export const convertRoutes = {};

@@ -1,0 +1,31 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { api } from '../api';
+import { connectionSlice } from './connectionSlice';
+import { kycPromptSlice } from './kycPromptSlice';
+import { marketDataSlice } from './marketDataSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+const reducer = combineSlices(
+  api,
+  connectionSlice,
+  kycPromptSlice,
+  marketDataSlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+/** Thunks and the base query receive `{ config, services }` as their extra argument. */
+export function createStore({ config, services, preloadedState }) {
+  return configureStore({
+    reducer,
+    preloadedState,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { config, services } },
+        // Both checks traverse every ticker and candle on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

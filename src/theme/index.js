@@ -1,0 +1,4 @@
+export { TONES } from './colors';
+export * from './metrics';
+export * from './ThemeProvider';
+export * from './typography';
