@@ -1,6 +1,6 @@
+import { parseDecimalInput } from '@daric/trading-rules/parseDecimalInput';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseDecimalInput } from '../utils/parseDecimalInput';
 import { useFormatters } from './useFormatters';
 
 /** Tells whether two texts differ by one inserted or deleted character. */

@@ -1,4 +1,6 @@
-import { parseDecimalInput } from './parseDecimalInput';
+import { parseDecimalInput } from '@daric/trading-rules/parseDecimalInput';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
 
 const parseTyped = (text, decimalSeparator = '.') =>
   parseDecimalInput(text, { decimalSeparator, isPasted: false });
@@ -53,4 +55,40 @@ test.each(['abc', '-1', '1e5', '1.2.3', '1,23,4', '1 2'])('"%s" is an invalid nu
 
 test('more than 20 integer digits are refused', () => {
   expect(parsePasted('9'.repeat(21)).errorCode).toBe('too_many_digits');
+});
+
+test('a number pasted in any locale format is parsed exactly or reported as ambiguous', () => {
+  const locales = fc.constantFrom(
+    'en-US',
+    'es-ES',
+    'pt-BR',
+    'tr-TR',
+    'zh-CN',
+    'fr-FR',
+    'de-CH',
+    'en-IN',
+  );
+  const decimals = fc.stringMatching(/^(0|[1-9]\d{0,14})(\.\d{0,7}[1-9])?$/);
+  fc.assert(
+    fc.property(locales, decimals, (locale, decimal) => {
+      const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 8 });
+      const result = parsePasted(numberFormat.format(decimal), numberFormat.format(0.5)[1]);
+      expect([{ value: decimal }, { value: '', errorCode: 'ambiguous_separator' }]).toContainEqual(
+        result,
+      );
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('arbitrary text gives a plain decimal or an empty value', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d., e+-]{0,12}$/)),
+      (text) => {
+        expect(parsePasted(text).value).toMatch(/^(\d+(\.\d+)?)?$/);
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
 });

@@ -1,4 +1,4 @@
-import { Decimal } from '@daric/trading-rules/decimal';
+import { Decimal } from './decimal.js';
 
 const MAX_DIGITS_PER_PART = 20;
 const MAX_INPUT_LENGTH = 100;
