@@ -9,6 +9,107 @@ info:
 security:
   - bearerToken: []
 paths:
+  /convert/quote:
+    post:
+      operationId: createQuote
+      summary: Quotes a conversion for 10 s, replacing the trader's previous quote.
+      description: "Refusals: `same_asset`, `convert_unavailable` (with `asset`),
+        `convert_amount_too_precise` (with `precision`),
+        `convert_amount_too_small`, `convert_limit_exceeded` (with
+        `maxFromAmount`), `insufficient_balance`, `kyc_required` and
+        `account_frozen`."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - fromAsset
+                - toAsset
+                - fromAmount
+              properties:
+                fromAsset:
+                  $ref: "#/components/schemas/AssetSymbol"
+                toAsset:
+                  $ref: "#/components/schemas/AssetSymbol"
+                fromAmount:
+                  $ref: "#/components/schemas/Decimal"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConvertQuote"
+        default:
+          $ref: "#/components/responses/Problem"
+  /convert/execute:
+    post:
+      operationId: executeQuote
+      summary: Executes a quote at its quoted amounts. A repeat returns the same result.
+      description: "Refusals: `quote_expired`, `convert_unavailable`,
+        `insufficient_balance`, `kyc_required` and `account_frozen`."
+      tags:
+        - Balances
+        - Conversions
+        - Ledger
+        - Portfolio
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - quoteId
+              properties:
+                quoteId:
+                  $ref: "#/components/schemas/Uuid"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConvertQuote"
+        default:
+          $ref: "#/components/responses/Problem"
+  /conversions:
+    get:
+      operationId: listConversions
+      summary: Lists the trader's executed quotes, newest first.
+      tags:
+        - Conversions
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of executed quotes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ConvertQuote"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Problem"
+  /conversions/{id}:
+    get:
+      operationId: getConversion
+      summary: Returns one executed quote.
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Uuid"
+      responses:
+        "200":
+          $ref: "#/components/responses/ConvertQuote"
+        default:
+          $ref: "#/components/responses/Problem"
   /health:
     get:
       operationId: getHealth
@@ -319,6 +420,199 @@ paths:
       responses:
         "204":
           description: The market is not a favourite.
+        default:
+          $ref: "#/components/responses/Problem"
+  /portfolio:
+    get:
+      operationId: getPortfolio
+      summary: Returns the inputs of the total value and of its change, from one
+        database snapshot.
+      tags:
+        - Portfolio
+        - Positions
+      parameters:
+        - name: since
+          in: query
+          required: true
+          description: The start of the change's period, such as the trader's local
+            midnight.
+          schema:
+            $ref: "#/components/schemas/Timestamp"
+      responses:
+        "200":
+          description: The trader's holdings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Portfolio"
+        default:
+          $ref: "#/components/responses/Problem"
+  /portfolio/snapshots:
+    get:
+      operationId: listPortfolioSnapshots
+      summary: Lists the stored total values in a range, oldest first.
+      parameters:
+        - name: range
+          in: query
+          required: true
+          schema:
+            type: string
+            enum:
+              - 1d
+              - 1w
+              - 1M
+              - 1y
+      responses:
+        "200":
+          description: Every snapshot at the range's resolution.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/PortfolioSnapshot"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Problem"
+  /balances/{asset}/locks:
+    get:
+      operationId: listBalanceLocks
+      summary: Lists the 100 largest orders, positions and withdrawals that lock an
+        asset.
+      tags:
+        - Balances
+      parameters:
+        - name: asset
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/AssetSymbol"
+      responses:
+        "200":
+          description: The locks, largest first. `unlistedAmount` is the sum of the
+            remaining ones.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                  - unlistedAmount
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/BalanceLock"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+                  unlistedAmount:
+                    $ref: "#/components/schemas/Decimal"
+        default:
+          $ref: "#/components/responses/Problem"
+  /ledger-entries:
+    get:
+      operationId: listLedgerEntries
+      summary: Lists the trader's ledger entries, newest first.
+      tags:
+        - Ledger
+      parameters:
+        - name: asset
+          in: query
+          schema:
+            $ref: "#/components/schemas/AssetSymbol"
+        - name: category
+          in: query
+          schema:
+            type: string
+            enum:
+              - deposit
+              - withdrawal
+              - trade
+              - conversion
+              - futures
+              - funding
+              - fee
+              - other
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: One page of entries.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LedgerEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Problem"
+  /ledger-entries/{id}:
+    get:
+      operationId: getLedgerEntry
+      summary: Returns one ledger entry.
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/SerialId"
+      responses:
+        "200":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LedgerEntry"
+        default:
+          $ref: "#/components/responses/Problem"
+  /statements:
+    post:
+      operationId: sendStatement
+      summary: E-mails the trader a CSV statement of the entries from `from` until,
+        but excluding, `to`.
+      description: "Refusals: `invalid_period`, `statement_too_large` and `rate_limited`."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - from
+                - to
+              properties:
+                from:
+                  $ref: "#/components/schemas/Timestamp"
+                to:
+                  $ref: "#/components/schemas/Timestamp"
+      responses:
+        "200":
+          description: The e-mail is queued.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - entryCount
+                properties:
+                  entryCount:
+                    type: integer
         default:
           $ref: "#/components/responses/Problem"
   /support-requests:
@@ -849,6 +1143,12 @@ components:
         application/problem+json:
           schema:
             $ref: "#/components/schemas/Problem"
+    ConvertQuote:
+      description: The quote.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ConvertQuote"
     SupportRequest:
       description: The request.
       content:
@@ -919,6 +1219,55 @@ components:
           type: string
         detail:
           type: string
+    ConvertQuote:
+      type: object
+      required:
+        - id
+        - fromAsset
+        - toAsset
+        - fromAmount
+        - toAmount
+        - rate
+        - marketRate
+        - fee
+        - status
+        - expiresAt
+        - expiresInMs
+        - executedAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Uuid"
+        fromAsset:
+          $ref: "#/components/schemas/AssetSymbol"
+        toAsset:
+          $ref: "#/components/schemas/AssetSymbol"
+        fromAmount:
+          $ref: "#/components/schemas/Decimal"
+        toAmount:
+          $ref: "#/components/schemas/Decimal"
+        rate:
+          description: Units of `toAsset` per unit of `fromAsset`.
+          allOf:
+            - $ref: "#/components/schemas/Decimal"
+        marketRate:
+          description: The rate at the pools' mid prices when the quote was made.
+          allOf:
+            - $ref: "#/components/schemas/Decimal"
+        fee:
+          $ref: "#/components/schemas/Decimal"
+        status:
+          type: string
+          enum:
+            - quoted
+            - executed
+            - expired
+        expiresAt:
+          $ref: "#/components/schemas/Timestamp"
+        expiresInMs:
+          type: integer
+          minimum: 0
+        executedAt:
+          $ref: "#/components/schemas/NullableTimestamp"
     Balance:
       type: object
       required:
@@ -1189,6 +1538,157 @@ components:
           type: string
         symbol:
           $ref: "#/components/schemas/MarketSymbol"
+    Portfolio:
+      type: object
+      required:
+        - balances
+        - positions
+        - openingValue
+        - netDeposits
+      properties:
+        balances:
+          type: array
+          items:
+            $ref: "#/components/schemas/Balance"
+        positions:
+          type: array
+          items:
+            type: object
+            required:
+              - symbol
+              - side
+              - qty
+              - entryValue
+              - margin
+            properties:
+              symbol:
+                $ref: "#/components/schemas/MarketSymbol"
+              side:
+                type: string
+                enum:
+                  - long
+                  - short
+              qty:
+                $ref: "#/components/schemas/Decimal"
+              entryValue:
+                $ref: "#/components/schemas/Decimal"
+              margin:
+                $ref: "#/components/schemas/Decimal"
+        openingValue:
+          description: The value in USDT of the last snapshot at or before `since`, or 0.
+          allOf:
+            - $ref: "#/components/schemas/Decimal"
+        netDeposits:
+          description: Deposits minus withdrawals after that snapshot, in USDT at the
+            price of their time.
+          allOf:
+            - $ref: "#/components/schemas/SignedDecimal"
+    PortfolioSnapshot:
+      type: object
+      required:
+        - time
+        - value
+      properties:
+        time:
+          $ref: "#/components/schemas/Timestamp"
+        value:
+          $ref: "#/components/schemas/Decimal"
+    BalanceLock:
+      type: object
+      required:
+        - type
+        - id
+        - amount
+        - createdAt
+      properties:
+        type:
+          type: string
+          enum:
+            - order
+            - position
+            - withdrawal
+        id:
+          type: string
+        amount:
+          $ref: "#/components/schemas/Decimal"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        symbol:
+          type: string
+          nullable: true
+        side:
+          type: string
+          nullable: true
+        network:
+          type: string
+          nullable: true
+    LedgerEntry:
+      type: object
+      required:
+        - id
+        - type
+        - asset
+        - amount
+        - balanceAfter
+        - createdAt
+        - reference
+      properties:
+        id:
+          $ref: "#/components/schemas/SerialId"
+        type:
+          type: string
+          enum:
+            - deposit
+            - withdrawal
+            - withdrawal_fee
+            - trade
+            - trade_fee
+            - conversion
+            - futures_fee
+            - realised_pnl
+            - funding
+            - liquidation
+            - forfeit
+        asset:
+          $ref: "#/components/schemas/AssetSymbol"
+        amount:
+          $ref: "#/components/schemas/SignedDecimal"
+        balanceAfter:
+          $ref: "#/components/schemas/Decimal"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        reference:
+          type: object
+          description: The order, position, transfer or conversion that caused the entry.
+          nullable: true
+          required:
+            - type
+            - id
+          properties:
+            type:
+              type: string
+              enum:
+                - order
+                - position
+                - transfer
+                - conversion
+            id:
+              type: string
+            symbol:
+              $ref: "#/components/schemas/MarketSymbol"
+            side:
+              type: string
+              enum:
+                - buy
+                - sell
+                - long
+                - short
+            network:
+              type: string
+            fromAsset:
+              $ref: "#/components/schemas/AssetSymbol"
+            toAsset:
+              $ref: "#/components/schemas/AssetSymbol"
     SupportCategory:
       type: string
       enum:
