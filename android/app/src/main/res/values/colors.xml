@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#171a20</color>
+</resources>

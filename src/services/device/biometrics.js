@@ -1,0 +1,27 @@
+import ReactNativeBiometrics from 'react-native-biometrics';
+
+const SENSOR_TYPES = { FaceID: 'faceId', TouchID: 'touchId', Biometrics: 'biometrics' };
+
+const client = new ReactNativeBiometrics({ allowDeviceCredentials: false });
+
+export const biometrics = {
+  async getSensorType() {
+    const { available, biometryType } = await client.isSensorAvailable();
+    return available ? SENSOR_TYPES[biometryType] : null;
+  },
+  async createKey() {
+    const { publicKey } = await client.createKeys();
+    return publicKey;
+  },
+  async deleteKey() {
+    await client.deleteKeys();
+  },
+  async signPayload({ payload, promptMessage, cancelLabel }) {
+    const { success, signature } = await client.createSignature({
+      payload,
+      promptMessage,
+      cancelButtonText: cancelLabel,
+    });
+    return success ? signature : null;
+  },
+};

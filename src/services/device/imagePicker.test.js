@@ -1,0 +1,31 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { imagePicker } from './imagePicker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+test("pickImages returns a value for React Native's FormData", async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg', fileSize: 12, type: 'image/jpeg' }],
+  });
+  const [image] = await imagePicker.pickImages({ limit: 1 });
+  expect(image.formDataValue).toEqual({ uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg' });
+});
+
+test('pickImages returns no images when the user cancels', async () => {
+  launchImageLibrary.mockResolvedValue({ didCancel: true });
+  expect(await imagePicker.pickImages({ limit: 3 })).toEqual([]);
+});
+
+test('takePhoto rejects with code=permission when Android denies the camera', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  await expect(imagePicker.takePhoto({ camera: 'front' })).rejects.toMatchObject({
+    code: 'permission',
+  });
+});

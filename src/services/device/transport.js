@@ -1,0 +1,8 @@
+const getAuthHeaders = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+
+export const transport = {
+  fetch: (request) => fetch(request),
+  // React Native takes handshake headers in a third argument.
+  openWebSocket: (url, token) => new WebSocket(url, null, { headers: getAuthHeaders(token) }),
+  getImageSource: (url, token) => ({ uri: url, headers: getAuthHeaders(token) }),
+};
