@@ -702,7 +702,7 @@ paths:
       operationId: listSupportMessages
       summary: Lists the messages of a request, newest first.
       tags:
-        - SupportMessages
+        - Support
       parameters:
         - $ref: "#/components/parameters/Cursor"
         - $ref: "#/components/parameters/Limit"

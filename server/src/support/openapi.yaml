@@ -58,7 +58,7 @@ paths:
     get:
       operationId: listSupportMessages
       summary: Lists the messages of a request, newest first.
-      tags: [SupportMessages]
+      tags: [Support]
       parameters:
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
