@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'd3-array',
+  'internmap',
   '@noble',
 ];
 

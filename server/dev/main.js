@@ -2,7 +2,7 @@ import { createDevServer } from './createDevServer.js';
 import { createDatabaseIfMissing } from './database.js';
 import { loadDevConfig } from './devConfig.js';
 
-const config = loadDevConfig();
+const config = { ...loadDevConfig(), isInboxLogEnabled: true };
 
 try {
   await createDatabaseIfMissing(config.databaseUrl);
@@ -15,7 +15,9 @@ try {
 
 const server = await createDevServer({ config });
 const port = await server.start();
-console.log(`Daric server: http://localhost:${port}`);
+console.log(`Daric server:  http://localhost:${port}`);
+console.log(`Agent console: http://localhost:${port}/console (sign in as admin@example.com)`);
+console.log('E-mail codes are printed here.');
 
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => server.stop().finally(() => process.exit()));

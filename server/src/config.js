@@ -1,4 +1,4 @@
-import { cleanEnv, host, port, str } from 'envalid';
+import { cleanEnv, host, num, port, str } from 'envalid';
 
 /** Validates the environment variables that every entry point needs. */
 export function loadConfig(environment) {
@@ -8,6 +8,13 @@ export function loadConfig(environment) {
     PORT: port({ default: 4000 }),
     PUBLIC_URL: str({ desc: 'Origin at which clients reach this server' }),
     SECRET_KEY: str({ desc: 'Key for keyed hashes of e-mail codes' }),
+    TRUSTED_PROXY_COUNT: num({
+      default: 0,
+      desc: 'Number of reverse proxies in front of the server',
+    }),
+    APPLE_APP_ID: str({ default: '', example: 'TEAMID1234.com.daric.app' }),
+    ANDROID_PACKAGE_NAME: str({ default: 'com.daric.app' }),
+    ANDROID_CERT_FINGERPRINTS: str({ default: '', desc: 'Comma-separated SHA-256 fingerprints' }),
     LOG_LEVEL: str({ default: 'info', choices: ['debug', 'info', 'warn', 'error', 'silent'] }),
   });
   return {
@@ -16,6 +23,10 @@ export function loadConfig(environment) {
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL,
     secretKey: variables.SECRET_KEY,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    appleAppId: variables.APPLE_APP_ID,
+    androidPackageName: variables.ANDROID_PACKAGE_NAME,
+    androidCertFingerprints: variables.ANDROID_CERT_FINGERPRINTS.match(/[^\s,]+/g) ?? [],
     logLevel: variables.LOG_LEVEL,
     areRateLimitsEnabled: true,
     validateResponses: false,

@@ -26,6 +26,6 @@ export function createStore({ config, services, preloadedState }) {
         // Both checks traverse every ticker and candle on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(api.middleware),
   });
 }

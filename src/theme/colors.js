@@ -16,6 +16,8 @@ export const LIGHT_COLORS = {
   sellTint: '#FDEFEF',
   chartDown: '#ED4E4E',
   onBuySell: '#FFFFFF',
+  indicatorBlue: '#2563C9',
+  indicatorViolet: '#8445C7',
   scrim: '#14161A8C',
   // Identical in both themes: QR codes, the camera and the image viewer.
   white: '#FFFFFF',
@@ -40,6 +42,8 @@ export const DARK_COLORS = {
   sellTint: '#35232A',
   chartDown: '#F56C6C',
   onBuySell: '#14161A',
+  indicatorBlue: '#6EA8FE',
+  indicatorViolet: '#BD93F5',
   scrim: '#000000A6',
 };
 

@@ -29,7 +29,7 @@ function toMiddleware(handler) {
 export function createApp({ config, logger, services, handlers, routers }) {
   const contract = loadApiContract();
   const operations = listOperations(contract);
-  const app = express().set('etag', false);
+  const app = express().set('etag', false).set('trust proxy', config.trustedProxyCount);
 
   async function authenticateRequest(request, response, next) {
     request.session = await services.auth.authenticate(request.headers.authorization);
