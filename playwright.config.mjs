@@ -29,6 +29,7 @@ export default defineConfig({
     // A 390 × 844 phone without its status bar and home indicator.
     viewport: { width: 390, height: 770 },
     locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 20_000,
     launchOptions: getBrowserLocation(),
     screenshot: 'only-on-failure',

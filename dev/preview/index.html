@@ -8,6 +8,6 @@
   </head>
   <body>
     <main id="root"></main>
-    <script type="module" src="./main.jsx"></script>
+    <script type="module" src="./main.js"></script>
   </body>
 </html>

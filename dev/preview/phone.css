@@ -29,3 +29,23 @@ body,
   scrollbar-width: none;
   -webkit-font-smoothing: antialiased;
 }
+.toast {
+  position: fixed;
+  z-index: 10000;
+  bottom: 96px;
+  left: 50%;
+  width: max-content;
+  max-width: 80%;
+  transform: translateX(-50%);
+  padding: 10px 16px;
+  border-radius: 20px;
+  overflow-wrap: anywhere;
+  background: #303237;
+  color: #fff;
+  font: 13px Inter-Medium;
+  pointer-events: none;
+}
+.camera-input {
+  margin: 16px;
+  padding: 8px;
+}

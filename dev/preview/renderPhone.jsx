@@ -2,8 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { startRuntime } from '../../src/startRuntime';
 import { signedIn } from '../../src/store/sessionSlice';
-import { createBrowserServices } from './createBrowserServices';
-import './phone.css';
+import { createBrowserServices } from './services/createBrowserServices';
 
 async function startPreviewRuntime() {
   const runtime = await startRuntime({
@@ -17,7 +16,12 @@ async function startPreviewRuntime() {
     history.replaceState(null, '', location.pathname + location.search);
     runtime.store.dispatch(signedIn({ token }));
   }
+
+  // The dev panel controls the phone through this global.
+  window.daricRuntime = runtime;
   return runtime;
 }
 
-createRoot(document.getElementById('root')).render(<App runtimePromise={startPreviewRuntime()} />);
+export function renderPhone(container) {
+  createRoot(container).render(<App runtimePromise={startPreviewRuntime()} />);
+}
