@@ -7,8 +7,11 @@ import { createStylesHook, GUTTER } from '../theme';
 // Room below the focused field for its error text.
 const FIELD_CLEARANCE = 48;
 
-/** The scrolling content of a stack screen. The focused field and `footer` stay above the keyboard. */
-export function ScrollBody({ footer, contentStyle, children, ...scrollViewProps }) {
+/**
+ * The scrolling content of a screen. The focused field and `footer` stay above the keyboard.
+ * @param {boolean} [props.isTab] The same value as the surrounding Screen's.
+ */
+export function ScrollBody({ footer, isTab = false, contentStyle, children, ...scrollViewProps }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -24,7 +27,7 @@ export function ScrollBody({ footer, contentStyle, children, ...scrollViewProps 
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: isTab ? 0 : insets.bottom }}>
           <View
             style={styles.footer}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

@@ -8,7 +8,7 @@ export const ROUTES = {
   orderDetail: 'OrderDetail', // { orderId }
   positionDetail: 'PositionDetail', // { positionId }
   conversionHistory: 'ConversionHistory',
-  conversionDetail: 'ConversionDetail', // { quoteId }
+  conversionDetail: 'ConversionDetail', // { quoteId, isResult? }
   assetDetail: 'AssetDetail', // { asset }
   ledgerEntryDetail: 'LedgerEntryDetail', // { entryId }
   statement: 'Statement',

@@ -5,6 +5,7 @@ import { kycPromptSlice } from './kycPromptSlice';
 import { marketDataSlice } from './marketDataSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
+import { supportSlice } from './supportSlice';
 
 const reducer = combineSlices(
   api,
@@ -13,6 +14,7 @@ const reducer = combineSlices(
   marketDataSlice,
   preferencesSlice,
   sessionSlice,
+  supportSlice,
 );
 
 /** Thunks and the base query receive `{ config, services }` as their extra argument. */
