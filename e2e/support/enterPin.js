@@ -1,0 +1,6 @@
+/** Types `pin` on the visible PIN pad. */
+export async function enterPin(page, pin) {
+  for (const digit of pin) {
+    await page.getByRole('button', { name: digit, exact: true }).click();
+  }
+}
