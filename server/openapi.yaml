@@ -9,6 +9,424 @@ info:
 security:
   - bearerToken: []
 paths:
+  /account:
+    get:
+      operationId: getAccount
+      summary: Returns the signed-in user.
+      tags:
+        - Account
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateAccount
+      summary: Sets the language of e-mails, or records an acceptance.
+      tags:
+        - Account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                language:
+                  $ref: "#/components/schemas/Language"
+                hasAcceptedTerms:
+                  type: boolean
+                  enum:
+                    - true
+                hasAcceptedLeverageRisk:
+                  type: boolean
+                  enum:
+                    - true
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      summary: E-mails a sign-in code, whether or not the account exists.
+      description: Refuses with `invalid_email`, `code_resend_too_soon` or `rate_limited`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              properties:
+                email:
+                  type: string
+                  maxLength: 320
+                language:
+                  $ref: "#/components/schemas/Language"
+      responses:
+        "204":
+          description: The code is queued.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchanges a code for a session, and creates the account if it is new.
+      description: Refuses with `invalid_code`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - code
+              properties:
+                email:
+                  type: string
+                  maxLength: 320
+                code:
+                  $ref: "#/components/schemas/EmailCode"
+                device:
+                  $ref: "#/components/schemas/DeviceDescription"
+                language:
+                  $ref: "#/components/schemas/Language"
+      responses:
+        "200":
+          $ref: "#/components/responses/SignIn"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      summary: Signs this device out.
+      responses:
+        "204":
+          description: The session is revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/pin:
+    post:
+      operationId: setPin
+      summary: Sets the first PIN, or changes it given `currentPin`.
+      description: A change holds withdrawals for 24 h, removes biometric keys and
+        signs other devices out.
+      tags:
+        - Account
+        - Devices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pin
+              properties:
+                pin:
+                  $ref: "#/components/schemas/Pin"
+                currentPin:
+                  $ref: "#/components/schemas/Pin"
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/pin/verify:
+    post:
+      operationId: verifyPin
+      summary: Checks the PIN. Five consecutive failures lock it.
+      description: Refuses with `invalid_pin`, `pin_locked` or `pin_not_set`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pin
+              properties:
+                pin:
+                  $ref: "#/components/schemas/Pin"
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/pin-reset/code:
+    post:
+      operationId: sendPinResetCode
+      summary: E-mails a code with which this session can reset the PIN.
+      responses:
+        "204":
+          description: The code is queued.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/pin-reset/verify:
+    post:
+      operationId: verifyPinResetCode
+      summary: Checks a reset code without using it up.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+              properties:
+                code:
+                  $ref: "#/components/schemas/EmailCode"
+      responses:
+        "204":
+          description: The code is right.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/pin-reset:
+    post:
+      operationId: resetPin
+      summary: Replaces a forgotten or locked PIN, with the effects of a PIN change.
+      tags:
+        - Account
+        - Devices
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - code
+                - pin
+              properties:
+                code:
+                  $ref: "#/components/schemas/EmailCode"
+                pin:
+                  $ref: "#/components/schemas/Pin"
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/biometric-key:
+    put:
+      operationId: registerBiometricKey
+      summary: Registers this device's biometric key.
+      description: Refuses with `invalid_pin`, `pin_locked` or `pin_not_set`.
+      tags:
+        - Account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pin
+                - publicKey
+              properties:
+                pin:
+                  $ref: "#/components/schemas/Pin"
+                publicKey:
+                  type: string
+                  maxLength: 1024
+                  description: An RSA-2048 key as base64 DER SPKI.
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteBiometricKey
+      summary: Removes this device's biometric key.
+      tags:
+        - Account
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
+  /devices:
+    get:
+      operationId: listDevices
+      summary: Lists the signed-in devices, this one first.
+      tags:
+        - Devices
+      responses:
+        "200":
+          description: Every active session.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Device"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Problem"
+  /devices/{id}:
+    delete:
+      operationId: deleteDevice
+      summary: Signs a device out and closes its socket.
+      tags:
+        - Devices
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Uuid"
+      responses:
+        "204":
+          description: The session is revoked.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/passkey/register-options:
+    post:
+      operationId: createPasskeyRegistrationOptions
+      summary: Starts the registration of a passkey.
+      description: Refuses with `invalid_pin`, `pin_locked` or `pin_not_set`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - pin
+              properties:
+                pin:
+                  $ref: "#/components/schemas/Pin"
+      responses:
+        "200":
+          description: PublicKeyCredentialCreationOptionsJSON.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WebAuthnOptions"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/passkey/register:
+    post:
+      operationId: registerPasskey
+      summary: Finishes the registration of a passkey.
+      description: Refuses with `invalid_passkey`.
+      tags:
+        - Passkeys
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - credential
+              properties:
+                credential:
+                  $ref: "#/components/schemas/WebAuthnCredential"
+      responses:
+        "200":
+          description: The new passkey.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Passkey"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/passkey/assert-options:
+    post:
+      operationId: createPasskeyAssertionOptions
+      summary: Starts a passkey sign-in.
+      security: []
+      responses:
+        "200":
+          description: PublicKeyCredentialRequestOptionsJSON.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WebAuthnOptions"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/passkey/assert:
+    post:
+      operationId: assertPasskey
+      summary: Exchanges a passkey assertion for a session.
+      description: Refuses with `invalid_passkey`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - credential
+              properties:
+                credential:
+                  $ref: "#/components/schemas/WebAuthnCredential"
+                device:
+                  $ref: "#/components/schemas/DeviceDescription"
+      responses:
+        "200":
+          $ref: "#/components/responses/SignIn"
+        default:
+          $ref: "#/components/responses/Problem"
+  /passkeys:
+    get:
+      operationId: listPasskeys
+      summary: Lists the trader's passkeys.
+      tags:
+        - Passkeys
+      responses:
+        "200":
+          description: Every passkey, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Passkey"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Problem"
+  /passkeys/{id}:
+    delete:
+      operationId: deletePasskey
+      summary: Removes a passkey.
+      tags:
+        - Passkeys
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Uuid"
+      responses:
+        "204":
+          description: The passkey is removed.
+        default:
+          $ref: "#/components/responses/Problem"
   /convert/quote:
     post:
       operationId: createQuote
@@ -1122,6 +1540,96 @@ paths:
                     type: integer
         default:
           $ref: "#/components/responses/Problem"
+  /uploads:
+    post:
+      operationId: createUpload
+      summary: Stores one JPEG, PNG or WebP image of at most 10 MB, upright and
+        without metadata.
+      description: Refuses with `payload_too_large`, `image_too_large` or
+        `unsupported_image`. An upload that nothing refers to is deleted after
+        24 h.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: The stored image.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Upload"
+        default:
+          $ref: "#/components/responses/Problem"
+  /uploads/{id}:
+    get:
+      operationId: getUpload
+      summary: Returns one of the trader's images.
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Uuid"
+      responses:
+        "200":
+          description: The image.
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /account/verification:
+    post:
+      operationId: submitVerification
+      summary: Submits an identity for review, which sets `kycStatus` to `pending`.
+      description: Refuses with `underage`, `invalid_date_of_birth`,
+        `upload_not_found` or `verification_already_submitted`.
+      tags:
+        - Account
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - legalName
+                - dateOfBirth
+                - country
+                - documentUploadId
+                - selfieUploadId
+              properties:
+                legalName:
+                  type: string
+                  maxLength: 200
+                  pattern: ^\s*[^\s\x00][^\x00]*$
+                dateOfBirth:
+                  type: string
+                  pattern: ^\d{4}-\d{2}-\d{2}$
+                country:
+                  type: string
+                  pattern: ^[A-Z]{2}$
+                  description: ISO 3166-1 alpha-2.
+                documentUploadId:
+                  $ref: "#/components/schemas/Uuid"
+                selfieUploadId:
+                  $ref: "#/components/schemas/Uuid"
+      responses:
+        "200":
+          $ref: "#/components/responses/User"
+        default:
+          $ref: "#/components/responses/Problem"
   /deposit-address:
     get:
       operationId: getDepositAddress
@@ -1462,6 +1970,29 @@ components:
         application/problem+json:
           schema:
             $ref: "#/components/schemas/Problem"
+    User:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/User"
+    SignIn:
+      description: The new session.
+      content:
+        application/json:
+          schema:
+            type: object
+            required:
+              - token
+              - isNewUser
+              - user
+            properties:
+              token:
+                type: string
+              isNewUser:
+                type: boolean
+              user:
+                $ref: "#/components/schemas/User"
     ConvertQuote:
       description: The quote.
       content:
@@ -1550,6 +2081,161 @@ components:
           type: string
         detail:
           type: string
+    Language:
+      type: string
+      enum:
+        - en
+        - es
+        - pt-BR
+        - tr
+        - zh-Hans
+    User:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - authId
+        - email
+        - language
+        - createdAt
+        - kycStatus
+        - kycRejectionReason
+        - hasPin
+        - isPinLocked
+        - pinChangedAt
+        - biometricEnabled
+        - termsAcceptedAt
+        - leverageRiskAcceptedAt
+        - withdrawalHoldUntil
+        - frozenAt
+        - deletionRequestedAt
+      properties:
+        id:
+          type: string
+        authId:
+          type: string
+          description: The WebAuthn user handle.
+        email:
+          type: string
+        language:
+          $ref: "#/components/schemas/Language"
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        kycStatus:
+          type: string
+          enum:
+            - none
+            - pending
+            - verified
+            - rejected
+        kycRejectionReason:
+          type: string
+          nullable: true
+        hasPin:
+          type: boolean
+        isPinLocked:
+          type: boolean
+          description: The PIN must be reset after five failures.
+        pinChangedAt:
+          $ref: "#/components/schemas/NullableTimestamp"
+        biometricEnabled:
+          type: boolean
+          description: This session has a biometric key.
+        termsAcceptedAt:
+          $ref: "#/components/schemas/NullableTimestamp"
+        leverageRiskAcceptedAt:
+          $ref: "#/components/schemas/NullableTimestamp"
+        withdrawalHoldUntil:
+          $ref: "#/components/schemas/NullableTimestamp"
+        frozenAt:
+          $ref: "#/components/schemas/NullableTimestamp"
+        deletionRequestedAt:
+          $ref: "#/components/schemas/NullableTimestamp"
+    Pin:
+      type: string
+      pattern: ^\d{6}$
+    EmailCode:
+      type: string
+      maxLength: 20
+      description: Six digits. Separators are ignored.
+    DeviceDescription:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 255
+          pattern: ^[^\x00-\x1f]*$
+        platform:
+          type: string
+          maxLength: 40
+          pattern: ^[^\x00-\x1f]*$
+    Device:
+      type: object
+      required:
+        - id
+        - name
+        - platform
+        - createdAt
+        - lastActiveAt
+        - isCurrent
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+          nullable: true
+        platform:
+          type: string
+          nullable: true
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        lastActiveAt:
+          $ref: "#/components/schemas/Timestamp"
+        isCurrent:
+          type: boolean
+    WebAuthnOptions:
+      type: object
+      required:
+        - challenge
+      additionalProperties: true
+      properties:
+        challenge:
+          type: string
+    WebAuthnCredential:
+      type: object
+      description: RegistrationResponseJSON or AuthenticationResponseJSON.
+      required:
+        - id
+        - response
+      additionalProperties: true
+      properties:
+        id:
+          type: string
+          pattern: ^[\w-]{1,1400}$
+        response:
+          type: object
+          additionalProperties: true
+    Passkey:
+      type: object
+      required:
+        - id
+        - credentialId
+        - deviceName
+        - createdAt
+        - lastUsedAt
+      properties:
+        id:
+          type: string
+        credentialId:
+          type: string
+        deviceName:
+          type: string
+          nullable: true
+          description: The device that registered it.
+        createdAt:
+          $ref: "#/components/schemas/Timestamp"
+        lastUsedAt:
+          $ref: "#/components/schemas/NullableTimestamp"
     ConvertQuote:
       type: object
       required:
@@ -2450,6 +3136,22 @@ components:
           $ref: "#/components/schemas/SupportAttachments"
         createdAt:
           $ref: "#/components/schemas/Timestamp"
+    Upload:
+      type: object
+      required:
+        - id
+        - width
+        - height
+        - sizeBytes
+      properties:
+        id:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+        sizeBytes:
+          type: integer
     NetworkCode:
       type: string
       pattern: ^[A-Z0-9]{1,20}$

@@ -4,7 +4,8 @@ const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-const deriveKey = (secretKey, purpose) => Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
+const deriveKey = (secretKey, purpose) =>
+  Buffer.from(hkdfSync('sha256', secretKey, '', purpose, 32));
 
 /** Returns a function that gives the HMAC of a text, under a key used only for `purpose`. */
 export function createKeyedHasher(secretKey, purpose) {

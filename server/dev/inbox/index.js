@@ -16,7 +16,10 @@ function toEmail({ messageId, to, date, subject, text, html, attachments }) {
     subject,
     text,
     html,
-    attachments: attachments.map(({ filename, content }) => ({ filename, content: content.toString() })),
+    attachments: attachments.map(({ filename, content }) => ({
+      filename,
+      content: content.toString(),
+    })),
   };
 }
 
@@ -44,10 +47,13 @@ export async function startDevInbox({ config }) {
   await once(listener, 'listening');
 
   /** Lists the e-mails to `recipient`, or all of them, newest first. */
-  const listEmails = (recipient) => emails.filter(({ to }) => !recipient || to === normalizeEmail(recipient));
+  const listEmails = (recipient) =>
+    emails.filter(({ to }) => !recipient || to === normalizeEmail(recipient));
 
   const router = createDevRouter();
-  router.get('/dev/emails', (request, response) => response.json(buildList(listEmails(request.query.to))));
+  router.get('/dev/emails', (request, response) =>
+    response.json(buildList(listEmails(request.query.to))),
+  );
 
   return {
     mailer: createSmtpMailer({

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { insertUser, updateKycStatus, updateUserSettings } from '../../src/accounts/userRepository.js';
+import {
+  insertUser,
+  updateKycStatus,
+  updateUserSettings,
+} from '../../src/accounts/userRepository.js';
 import { parseEmail } from '../../src/auth/signInService.js';
 import { runTransaction } from '../../src/db/queries.js';
 import { ApiError } from '../../src/http/ApiError.js';
@@ -12,7 +16,11 @@ const DEVICE = { name: 'Development device', platform: 'dev' };
 
 function assertKycStatus(kycStatus) {
   if (!KYC_STATUSES.includes(kycStatus)) {
-    throw new ApiError(400, 'invalid_request', `kycStatus=${kycStatus} is not one of ${KYC_STATUSES}`);
+    throw new ApiError(
+      400,
+      'invalid_request',
+      `kycStatus=${kycStatus} is not one of ${KYC_STATUSES}`,
+    );
   }
 }
 
@@ -21,7 +29,12 @@ const getRejectionReason = (kycStatus) => (kycStatus === 'rejected' ? REJECTION_
 export function createDevUsersFeature(context) {
   const { pool, clock, services } = context;
 
-  async function createUser({ email: emailText = `${randomUUID()}@example.com`, kycStatus = 'verified', pin, balances = {} } = {}) {
+  async function createUser({
+    email: emailText = `${randomUUID()}@example.com`,
+    kycStatus = 'verified',
+    pin,
+    balances = {},
+  } = {}) {
     const email = parseEmail(emailText);
     assertKycStatus(kycStatus);
     if (await services.accounts.findUserByEmail(email)) {
@@ -31,7 +44,10 @@ export function createDevUsersFeature(context) {
     const user = await runTransaction(pool, async (client) => {
       const userId = await insertUser(client, { email, createdAt: now });
       await updateKycStatus(client, userId, kycStatus, getRejectionReason(kycStatus));
-      await updateUserSettings(client, userId, { termsAcceptedAt: now, leverageRiskAcceptedAt: now });
+      await updateUserSettings(client, userId, {
+        termsAcceptedAt: now,
+        leverageRiskAcceptedAt: now,
+      });
       return { userId, email, token: await services.auth.createSession(client, userId, DEVICE) };
     });
     if (pin) {
@@ -63,7 +79,11 @@ export function createDevUsersFeature(context) {
   }
 
   const router = createDevRouter();
-  router.post('/dev/users', async (request, response) => response.json(await createUser(request.body)));
-  router.post('/dev/kyc', async (request, response) => response.json(await setKycStatus(request.body)));
+  router.post('/dev/users', async (request, response) =>
+    response.json(await createUser(request.body)),
+  );
+  router.post('/dev/kyc', async (request, response) =>
+    response.json(await setKycStatus(request.body)),
+  );
   return { service: { createUser, setKycStatus }, router };
 }

@@ -24,7 +24,9 @@ export function findUser(db, userId) {
 
 /** Like `findUser`, and locks the row until the transaction ends. */
 export function lockUser(client, userId) {
-  return queryRow(client, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [userId]);
+  return queryRow(client, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
+    userId,
+  ]);
 }
 
 export function findUserByEmail(db, email) {
@@ -40,7 +42,11 @@ export function listUsersByEmailPrefix(db, prefix, limit) {
 }
 
 /** An omitted value is left unchanged, and an acceptance keeps its first time. */
-export async function updateUserSettings(db, userId, { language, termsAcceptedAt, leverageRiskAcceptedAt }) {
+export async function updateUserSettings(
+  db,
+  userId,
+  { language, termsAcceptedAt, leverageRiskAcceptedAt },
+) {
   await db.query(
     `UPDATE users SET
        language = coalesce($2, language),

@@ -4,7 +4,8 @@ export function createAuthHandlers({ services }, { sessions, signIns, pins, biom
   const getAccount = (session) => services.accounts.getAccount(session);
 
   return {
-    sendSignInCode: ({ body: { email, language }, ip }) => signIns.sendSignInCode({ email, language, address: ip }),
+    sendSignInCode: ({ body: { email, language }, ip }) =>
+      signIns.sendSignInCode({ email, language, address: ip }),
 
     verifySignInCode: ({ body: { email, code, device, language }, ip }) =>
       signIns.signInWithCode({ email, code, device, language, address: ip }),
@@ -31,7 +32,8 @@ export function createAuthHandlers({ services }, { sessions, signIns, pins, biom
 
     sendPinResetCode: ({ session, ip }) => pins.sendPinResetCode({ session, address: ip }),
 
-    verifyPinResetCode: ({ session, body: { code }, ip }) => pins.verifyPinResetCode({ session, code, address: ip }),
+    verifyPinResetCode: ({ session, body: { code }, ip }) =>
+      pins.verifyPinResetCode({ session, code, address: ip }),
 
     async resetPin({ session, body: { code, pin }, ip }) {
       await pins.resetPin({ session, code, pin, address: ip });

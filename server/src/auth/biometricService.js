@@ -9,7 +9,9 @@ const parsePublicKey = (der) => createPublicKey({ key: der, format: 'der', type:
 function isSupportedKey(der) {
   try {
     const key = parsePublicKey(der);
-    return key.asymmetricKeyType === 'rsa' && key.asymmetricKeyDetails.modulusLength === MODULUS_BITS;
+    return (
+      key.asymmetricKeyType === 'rsa' && key.asymmetricKeyDetails.modulusLength === MODULUS_BITS
+    );
   } catch {
     return false;
   }
@@ -21,7 +23,11 @@ export function createBiometricService({ pool }, { pins }) {
     async registerBiometricKey({ session, pin, publicKey, address }) {
       const der = Buffer.from(publicKey, 'base64');
       if (!isSupportedKey(der)) {
-        throw new ApiError(400, 'invalid_request', `publicKey is not a base64 DER SPKI RSA key with modulusLength=${MODULUS_BITS}`);
+        throw new ApiError(
+          400,
+          'invalid_request',
+          `publicKey is not a base64 DER SPKI RSA key with modulusLength=${MODULUS_BITS}`,
+        );
       }
       await pins.verifyPin({ userId: session.userId, pin, address });
       await updateBiometricKey(pool, session.id, der);
@@ -33,9 +39,19 @@ export function createBiometricService({ pool }, { pins }) {
     async verifyBiometricSignature({ sessionId, payload, signature }) {
       const der = await findBiometricKey(pool, sessionId);
       const isValid =
-        der !== null && verify('sha256', Buffer.from(payload), parsePublicKey(der), Buffer.from(signature, 'base64'));
+        der !== null &&
+        verify(
+          'sha256',
+          Buffer.from(payload),
+          parsePublicKey(der),
+          Buffer.from(signature, 'base64'),
+        );
       if (!isValid) {
-        throw new ApiError(422, 'invalid_signature', `signature does not match a biometric key of sessionId=${sessionId}`);
+        throw new ApiError(
+          422,
+          'invalid_signature',
+          `signature does not match a biometric key of sessionId=${sessionId}`,
+        );
       }
     },
   };

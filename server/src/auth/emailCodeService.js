@@ -1,5 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH, CODE_RESEND_DELAY_MS, CODE_TTL_MS, normalizeCode } from '@daric/trading-rules/credentials';
+import {
+  CODE_LENGTH,
+  CODE_RESEND_DELAY_MS,
+  CODE_TTL_MS,
+  normalizeCode,
+} from '@daric/trading-rules/credentials';
 import { ApiError } from '../http/ApiError.js';
 import { createKeyedHasher } from '../secrets.js';
 import {
@@ -13,12 +18,19 @@ import {
 const MAX_CODE_FAILURES = 5;
 
 const createInvalidCodeError = () =>
-  new ApiError(422, 'invalid_code', `code is wrong, expired, used, or past maxFailures=${MAX_CODE_FAILURES}`);
+  new ApiError(
+    422,
+    'invalid_code',
+    `code is wrong, expired, used, or past maxFailures=${MAX_CODE_FAILURES}`,
+  );
 
 /** In each function, `key` binds a code to one purpose and subject, such as `withdrawal:<intent id>`. */
 export function createEmailCodeService({ config, pool, clock }) {
   const hashText = createKeyedHasher(config.secretKey, 'email-codes');
-  const getHashes = (key, code) => ({ keyHash: hashText(key), codeHash: hashText(`${key}:${code}`) });
+  const getHashes = (key, code) => ({
+    keyHash: hashText(key),
+    codeHash: hashText(`${key}:${code}`),
+  });
   const getOldestValidIssueTime = () => new Date(clock.now() - CODE_TTL_MS);
   const resendDelayMs = config.areRateLimitsEnabled ? CODE_RESEND_DELAY_MS : 0;
 
@@ -36,7 +48,9 @@ export function createEmailCodeService({ config, pool, clock }) {
         429,
         'code_resend_too_soon',
         `A code was issued at issuedAt=${previousCode.issuedAt}, within resendDelayMs=${resendDelayMs}`,
-        { retryAfterSeconds: Math.ceil((new Date(previousCode.issuedAt) - replaceableUntil) / 1000) },
+        {
+          retryAfterSeconds: Math.ceil((new Date(previousCode.issuedAt) - replaceableUntil) / 1000),
+        },
       );
     },
 

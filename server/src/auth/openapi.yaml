@@ -138,7 +138,12 @@ paths:
               required: [pin, publicKey]
               properties:
                 pin: { $ref: '#/components/schemas/Pin' }
-                publicKey: { type: string, maxLength: 1024, description: An RSA-2048 key as base64 DER SPKI. }
+                publicKey:
+                  {
+                    type: string,
+                    maxLength: 1024,
+                    description: An RSA-2048 key as base64 DER SPKI.,
+                  }
       responses:
         '200': { $ref: '#/components/responses/User' }
         default: { $ref: '#/components/responses/Problem' }

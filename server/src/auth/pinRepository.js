@@ -2,11 +2,18 @@ import { queryRow } from '../db/queries.js';
 
 /** Locks the user until the transaction ends, which serializes their PIN attempts. */
 export function lockPin(client, userId) {
-  return queryRow(client, 'SELECT pin_hash, pin_failure_count FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  return queryRow(
+    client,
+    'SELECT pin_hash, pin_failure_count FROM users WHERE id = $1 FOR NO KEY UPDATE',
+    [userId],
+  );
 }
 
 export async function updatePinFailureCount(db, userId, failureCount) {
-  await db.query('UPDATE users SET pin_failure_count = $2 WHERE id = $1 AND pin_failure_count <> $2', [userId, failureCount]);
+  await db.query(
+    'UPDATE users SET pin_failure_count = $2 WHERE id = $1 AND pin_failure_count <> $2',
+    [userId, failureCount],
+  );
 }
 
 /** Returns false if the user already has a PIN. */

@@ -4,7 +4,13 @@ import { runTransaction } from '../db/queries.js';
 import { ApiError } from '../http/ApiError.js';
 import { createKeyedHasher } from '../secrets.js';
 import { CODE_ATTEMPT_LIMIT, CODE_REQUEST_LIMIT, PIN_ATTEMPT_LIMIT } from './authRateLimits.js';
-import { findActiveHoldEnd, lockPin, saveFirstPin, updatePin, updatePinFailureCount } from './pinRepository.js';
+import {
+  findActiveHoldEnd,
+  lockPin,
+  saveFirstPin,
+  updatePin,
+  updatePinFailureCount,
+} from './pinRepository.js';
 import { deleteUserSessions, updateBiometricKey } from './sessionRepository.js';
 
 const WITHDRAWAL_HOLD_MS = 24 * 60 * 60 * 1000;
@@ -33,10 +39,17 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
   /** Throws unless `pin` is right. It commits a failure on its own connection: call it outside a transaction. */
   async function verifyPin({ userId, pin, address }) {
     await services.rateLimits.consumeRateLimit(PIN_ATTEMPT_LIMIT, { account: userId, address });
-    const failureCount = await runTransaction(pool, (client) => recordPinAttempt(client, userId, pin));
+    const failureCount = await runTransaction(pool, (client) =>
+      recordPinAttempt(client, userId, pin),
+    );
     if (failureCount > 0) {
       const remainingAttempts = MAX_PIN_FAILURES - failureCount;
-      throw new ApiError(422, 'invalid_pin', `pin is wrong; remainingAttempts=${remainingAttempts}`, { remainingAttempts });
+      throw new ApiError(
+        422,
+        'invalid_pin',
+        `pin is wrong; remainingAttempts=${remainingAttempts}`,
+        { remainingAttempts },
+      );
     }
   }
 
@@ -52,7 +65,11 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
       }
       await updatePin(client, userId, { pinHash, changedAt, holdUntil });
       await updateBiometricKey(client, session.id, null);
-      await services.mail.enqueueMail(client, { userId, template: 'auth.pinChanged', values: { holdUntil } });
+      await services.mail.enqueueMail(client, {
+        userId,
+        template: 'auth.pinChanged',
+        values: { holdUntil },
+      });
       return deleteUserSessions(client, userId, { exceptSessionId: session.id });
     });
     sessions.publishRevokedSessions(userId, revokedSessionIds);
@@ -60,7 +77,10 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
   }
 
   async function verifyPinResetCode({ session, code, address }) {
-    await services.rateLimits.consumeRateLimit(CODE_ATTEMPT_LIMIT, { account: session.userId, address });
+    await services.rateLimits.consumeRateLimit(CODE_ATTEMPT_LIMIT, {
+      account: session.userId,
+      address,
+    });
     await emailCodes.verifyEmailCode(getResetCodeKey(session), code);
   }
 
@@ -72,7 +92,11 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
       await services.rateLimits.consumeRateLimit(PIN_ATTEMPT_LIMIT, { account: userId, address });
       const firstPin = { pinHash: await hashPin(pin), changedAt: clock.now() };
       if (!(await saveFirstPin(pool, userId, firstPin))) {
-        throw new ApiError(422, 'invalid_pin', 'currentPin is required, because the account has a PIN');
+        throw new ApiError(
+          422,
+          'invalid_pin',
+          'currentPin is required, because the account has a PIN',
+        );
       }
       await services.accounts.publishAccountChange(userId);
     },
@@ -83,10 +107,17 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
     },
 
     async sendPinResetCode({ session, address }) {
-      await services.rateLimits.consumeRateLimit(CODE_REQUEST_LIMIT, { account: session.userId, address });
+      await services.rateLimits.consumeRateLimit(CODE_REQUEST_LIMIT, {
+        account: session.userId,
+        address,
+      });
       await runTransaction(pool, async (client) => {
         const code = await emailCodes.issueEmailCode(client, getResetCodeKey(session));
-        await services.mail.enqueueMail(client, { userId: session.userId, template: 'auth.pinResetCode', values: { code } });
+        await services.mail.enqueueMail(client, {
+          userId: session.userId,
+          template: 'auth.pinResetCode',
+          values: { code },
+        });
       });
     },
 
@@ -98,7 +129,12 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
     async assertNoWithdrawalHold(db, userId) {
       const holdUntil = await findActiveHoldEnd(db, userId, clock.now());
       if (holdUntil) {
-        throw new ApiError(422, 'withdrawal_hold', `A PIN change holds withdrawals until holdUntil=${holdUntil}`, { holdUntil });
+        throw new ApiError(
+          422,
+          'withdrawal_hold',
+          `A PIN change holds withdrawals until holdUntil=${holdUntil}`,
+          { holdUntil },
+        );
       }
     },
   };

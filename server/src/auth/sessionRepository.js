@@ -38,7 +38,10 @@ export function listDevices(db, currentSession, now) {
 
 /** Returns whether the session existed. */
 export async function deleteSession(db, userId, sessionId) {
-  const { rowCount } = await db.query('DELETE FROM sessions WHERE user_id = $1 AND id = $2', [userId, sessionId]);
+  const { rowCount } = await db.query('DELETE FROM sessions WHERE user_id = $1 AND id = $2', [
+    userId,
+    sessionId,
+  ]);
   return rowCount > 0;
 }
 
@@ -57,10 +60,15 @@ export async function deleteExpiredSessions(db, now) {
 }
 
 export async function findBiometricKey(db, sessionId) {
-  const row = await queryRow(db, 'SELECT biometric_public_key FROM sessions WHERE id = $1', [sessionId]);
+  const row = await queryRow(db, 'SELECT biometric_public_key FROM sessions WHERE id = $1', [
+    sessionId,
+  ]);
   return row?.biometricPublicKey ?? null;
 }
 
 export async function updateBiometricKey(db, sessionId, publicKey) {
-  await db.query('UPDATE sessions SET biometric_public_key = $2 WHERE id = $1', [sessionId, publicKey]);
+  await db.query('UPDATE sessions SET biometric_public_key = $2 WHERE id = $1', [
+    sessionId,
+    publicKey,
+  ]);
 }

@@ -2,7 +2,13 @@ import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../http/ApiError.js';
 import { createSessionCache } from './sessionCache.js';
 import { SESSIONS_INVALIDATED_SUBJECT, SESSIONS_REVOKED_SUBJECT } from './sessionEvents.js';
-import { deleteSession, findActiveSession, insertSession, listDevices, renewSession } from './sessionRepository.js';
+import {
+  deleteSession,
+  findActiveSession,
+  insertSession,
+  listDevices,
+  renewSession,
+} from './sessionRepository.js';
 
 const IDLE_TIMEOUT_MS = 30 * 24 * 60 * 60 * 1000;
 const RENEWAL_INTERVAL_MS = 15 * 60 * 1000;
@@ -42,7 +48,9 @@ export function createSessionService({ pool, clock, messageBus }) {
 
     /** Returns a function that unsubscribes. */
     subscribeToInvalidations: () =>
-      messageBus.subscribe(SESSIONS_INVALIDATED_SUBJECT, ({ userId }) => cache.invalidateUser(userId)),
+      messageBus.subscribe(SESSIONS_INVALIDATED_SUBJECT, ({ userId }) =>
+        cache.invalidateUser(userId),
+      ),
 
     /** Returns the new session's token. */
     async createSession(db, userId, device) {
@@ -63,7 +71,11 @@ export function createSessionService({ pool, clock, messageBus }) {
       const token = authorizationHeader.match(/^Bearer (\S+)$/i)?.[1];
       const session = token && (await cache.getSession(hashToken(token, 'hex')));
       if (!session) {
-        throw new ApiError(401, 'invalid_session', 'The bearer token is missing, expired or revoked');
+        throw new ApiError(
+          401,
+          'invalid_session',
+          'The bearer token is missing, expired or revoked',
+        );
       }
       return session;
     },

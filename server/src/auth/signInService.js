@@ -11,7 +11,11 @@ const getCodeKey = (email) => `sign-in:${email}`;
 export function parseEmail(text) {
   const email = normalizeEmail(text);
   if (!isValidEmail(email)) {
-    throw new ApiError(400, 'invalid_email', 'email is not a single address of the form name@example.com');
+    throw new ApiError(
+      400,
+      'invalid_email',
+      'email is not a single address of the form name@example.com',
+    );
   }
   return email;
 }

@@ -6,7 +6,9 @@ const MAX_OUTPUT_EDGE_PIXELS = 2800;
 
 // Uploads are untrusted, so every other decoder, such as SVG, stays off.
 sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
 // Each image is processed once, so the operation cache would only retain memory.
 sharp.cache(false);
 
@@ -23,11 +25,18 @@ export async function reencodeImage(bytes) {
   const image = sharp(bytes, { failOn: 'error', limitInputPixels: false });
   const { width, height } = await image.metadata().catch(throwUnsupportedImage);
   if (width * height > MAX_INPUT_PIXELS) {
-    throw new ApiError(413, 'image_too_large', `width=${width} by height=${height} exceeds maxPixels=${MAX_INPUT_PIXELS}`);
+    throw new ApiError(
+      413,
+      'image_too_large',
+      `width=${width} by height=${height} exceeds maxPixels=${MAX_INPUT_PIXELS}`,
+    );
   }
   const { data, info } = await image
     .autoOrient()
-    .resize(MAX_OUTPUT_EDGE_PIXELS, MAX_OUTPUT_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .resize(MAX_OUTPUT_EDGE_PIXELS, MAX_OUTPUT_EDGE_PIXELS, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
     .toBuffer({ resolveWithObject: true })

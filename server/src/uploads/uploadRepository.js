@@ -11,16 +11,27 @@ export async function insertUpload(db, { userId, fileName, image, createdAt }) {
 }
 
 export function findUpload(db, uploadId) {
-  return queryRow(db, 'SELECT id, user_id, file_name, content_type, content FROM uploads WHERE id = $1', [uploadId]);
+  return queryRow(
+    db,
+    'SELECT id, user_id, file_name, content_type, content FROM uploads WHERE id = $1',
+    [uploadId],
+  );
 }
 
 export function listUploadDetails(db, uploadIds) {
-  return queryRows(db, 'SELECT id, file_name, width, height FROM uploads WHERE id = ANY($1) ORDER BY array_position($1, id)', [uploadIds]);
+  return queryRows(
+    db,
+    'SELECT id, file_name, width, height FROM uploads WHERE id = ANY($1) ORDER BY array_position($1, id)',
+    [uploadIds],
+  );
 }
 
 /** Returns how many of `uploadIds` belong to the user. */
 export async function markUploadsAttached(db, userId, uploadIds) {
-  const { rowCount } = await db.query('UPDATE uploads SET is_attached = true WHERE user_id = $1 AND id = ANY($2)', [userId, uploadIds]);
+  const { rowCount } = await db.query(
+    'UPDATE uploads SET is_attached = true WHERE user_id = $1 AND id = ANY($2)',
+    [userId, uploadIds],
+  );
   return rowCount;
 }
 

@@ -7,7 +7,12 @@ export function createUploadHandlers(uploads) {
       if (!file) {
         throw new ApiError(400, 'invalid_request', 'The multipart body has no file in field=file');
       }
-      return uploads.createUpload({ userId: session.userId, fileName: file.originalname, bytes: file.buffer, address: ip });
+      return uploads.createUpload({
+        userId: session.userId,
+        fileName: file.originalname,
+        bytes: file.buffer,
+        address: ip,
+      });
     },
 
     async getUpload({ session, params }, response) {

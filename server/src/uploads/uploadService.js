@@ -1,19 +1,31 @@
 import { ApiError } from '../http/ApiError.js';
 import { reencodeImage } from './reencodeImage.js';
-import { deleteUnattachedUploads, findUpload, insertUpload, listUploadDetails, markUploadsAttached } from './uploadRepository.js';
+import {
+  deleteUnattachedUploads,
+  findUpload,
+  insertUpload,
+  listUploadDetails,
+  markUploadsAttached,
+} from './uploadRepository.js';
 
 const UNATTACHED_UPLOAD_TTL_MS = 24 * 60 * 60 * 1000;
 const UPLOAD_LIMIT = { name: 'upload', durationSeconds: 3600, perAccount: 30, perAddress: 120 };
 const MAX_FILE_NAME_LENGTH = 255;
 
-const sanitizeFileName = (fileName) => fileName.replace(/\p{Cc}/gu, '').slice(0, MAX_FILE_NAME_LENGTH);
+const sanitizeFileName = (fileName) =>
+  fileName.replace(/\p{Cc}/gu, '').slice(0, MAX_FILE_NAME_LENGTH);
 
 export function createUploadService({ pool, clock, services }) {
   return {
     async createUpload({ userId, fileName, bytes, address }) {
       await services.rateLimits.consumeRateLimit(UPLOAD_LIMIT, { account: userId, address });
       const image = await reencodeImage(bytes);
-      const id = await insertUpload(pool, { userId, fileName: sanitizeFileName(fileName), image, createdAt: clock.now() });
+      const id = await insertUpload(pool, {
+        userId,
+        fileName: sanitizeFileName(fileName),
+        image,
+        createdAt: clock.now(),
+      });
       return { id, width: image.width, height: image.height, sizeBytes: image.content.length };
     },
 
@@ -38,6 +50,7 @@ export function createUploadService({ pool, clock, services }) {
       }
     },
 
-    deleteExpiredUploads: () => deleteUnattachedUploads(pool, new Date(clock.now() - UNATTACHED_UPLOAD_TTL_MS)),
+    deleteExpiredUploads: () =>
+      deleteUnattachedUploads(pool, new Date(clock.now() - UNATTACHED_UPLOAD_TTL_MS)),
   };
 }

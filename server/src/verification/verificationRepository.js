@@ -1,6 +1,7 @@
 import { queryRow, queryRows } from '../db/queries.js';
 
-const SELECT_VERIFICATIONS = 'SELECT verifications.*, email FROM verifications JOIN users ON users.id = user_id';
+const SELECT_VERIFICATIONS =
+  'SELECT verifications.*, email FROM verifications JOIN users ON users.id = user_id';
 
 export async function insertVerification(db, verification) {
   await db.query(
@@ -24,7 +25,11 @@ export function findVerification(db, verificationId) {
 }
 
 export function listUserVerifications(db, userId) {
-  return queryRows(db, `${SELECT_VERIFICATIONS} WHERE user_id = $1 ORDER BY verifications.id DESC`, [userId]);
+  return queryRows(
+    db,
+    `${SELECT_VERIFICATIONS} WHERE user_id = $1 ORDER BY verifications.id DESC`,
+    [userId],
+  );
 }
 
 export function listPendingVerifications(db, { afterId, rowCount }) {
@@ -36,7 +41,10 @@ export function listPendingVerifications(db, { afterId, rowCount }) {
 }
 
 export async function countPendingVerifications(db) {
-  const { count } = await queryRow(db, "SELECT count(*)::integer FROM verifications WHERE status = 'pending'");
+  const { count } = await queryRow(
+    db,
+    "SELECT count(*)::integer FROM verifications WHERE status = 'pending'",
+  );
   return count;
 }
 

@@ -13,7 +13,10 @@ import {
 } from './verificationRepository.js';
 
 const SUBMITTABLE_STATUSES = ['none', 'rejected'];
-const MAIL_TEMPLATES_BY_STATUS = { verified: 'accounts.verificationApproved', rejected: 'accounts.verificationRejected' };
+const MAIL_TEMPLATES_BY_STATUS = {
+  verified: 'accounts.verificationApproved',
+  rejected: 'accounts.verificationRejected',
+};
 
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 
@@ -23,7 +26,11 @@ function assertValidIdentity({ dateOfBirth, country }, now) {
     throw new ApiError(422, 'underage', 'dateOfBirth is less than 18 years ago');
   }
   if (dateOfBirthError) {
-    throw new ApiError(422, 'invalid_date_of_birth', 'dateOfBirth is not a date from 1900 to today');
+    throw new ApiError(
+      422,
+      'invalid_date_of_birth',
+      'dateOfBirth is not a date from 1900 to today',
+    );
   }
   if (!regionNames.of(country)) {
     throw new ApiError(400, 'invalid_request', `country=${country} is not a known region code`);
@@ -34,12 +41,25 @@ export function createVerificationService({ pool, clock, services }) {
   /** `onChange(client)` runs in the same transaction. */
   async function reviewVerification({ verificationId, status, reason = null }, onChange) {
     const reviewedUserId = await runTransaction(pool, async (client) => {
-      const userId = await saveReview(client, { verificationId, status, reason, reviewedAt: clock.now() });
+      const userId = await saveReview(client, {
+        verificationId,
+        status,
+        reason,
+        reviewedAt: clock.now(),
+      });
       if (!userId) {
-        throw new ApiError(409, 'verification_not_pending', `verificationId=${verificationId} is not pending`);
+        throw new ApiError(
+          409,
+          'verification_not_pending',
+          `verificationId=${verificationId} is not pending`,
+        );
       }
       await updateKycStatus(client, userId, status, reason);
-      await services.mail.enqueueMail(client, { userId, template: MAIL_TEMPLATES_BY_STATUS[status], values: { reason } });
+      await services.mail.enqueueMail(client, {
+        userId,
+        template: MAIL_TEMPLATES_BY_STATUS[status],
+        values: { reason },
+      });
       await onChange?.(client);
       return userId;
     });
@@ -53,9 +73,16 @@ export function createVerificationService({ pool, clock, services }) {
       await runTransaction(pool, async (client) => {
         const { kycStatus } = await lockUser(client, userId);
         if (!SUBMITTABLE_STATUSES.includes(kycStatus)) {
-          throw new ApiError(409, 'verification_already_submitted', `kycStatus=${kycStatus} allows no new submission`);
+          throw new ApiError(
+            409,
+            'verification_already_submitted',
+            `kycStatus=${kycStatus} allows no new submission`,
+          );
         }
-        await services.uploads.attachUploads(client, userId, [form.documentUploadId, form.selfieUploadId]);
+        await services.uploads.attachUploads(client, userId, [
+          form.documentUploadId,
+          form.selfieUploadId,
+        ]);
         const legalName = normalizeLegalName(form.legalName);
         await insertVerification(client, { ...form, userId, legalName, submittedAt });
         await updateKycStatus(client, userId, 'pending');
@@ -63,14 +90,18 @@ export function createVerificationService({ pool, clock, services }) {
       await services.accounts.publishAccountChange(userId);
     },
 
-    approveVerification: ({ verificationId }, onChange) => reviewVerification({ verificationId, status: 'verified' }, onChange),
+    approveVerification: ({ verificationId }, onChange) =>
+      reviewVerification({ verificationId, status: 'verified' }, onChange),
 
     rejectVerification: ({ verificationId, reason }, onChange) =>
       reviewVerification({ verificationId, status: 'rejected', reason }, onChange),
 
     /** Pages through the review queue, oldest first. */
     async listPendingVerifications({ cursor, limit = 50 } = {}) {
-      const rows = await listPendingVerifications(pool, { afterId: cursor ?? 0, rowCount: limit + 1 });
+      const rows = await listPendingVerifications(pool, {
+        afterId: cursor ?? 0,
+        rowCount: limit + 1,
+      });
       return buildPage(rows, limit);
     },
 

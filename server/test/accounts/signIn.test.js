@@ -1,7 +1,15 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { SESSIONS_INVALIDATED_SUBJECT, SESSIONS_REVOKED_SUBJECT } from '../../src/auth/sessionEvents.js';
+import {
+  SESSIONS_INVALIDATED_SUBJECT,
+  SESSIONS_REVOKED_SUBJECT,
+} from '../../src/auth/sessionEvents.js';
 import { waitForEmail } from '../support/emails.js';
-import { createEmailAddress, getWrongCode, requestSignInCode, signInByEmail } from '../support/signIn.js';
+import {
+  createEmailAddress,
+  getWrongCode,
+  requestSignInCode,
+  signInByEmail,
+} from '../support/signIn.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const MINUTE_MS = 60 * 1000;
@@ -63,11 +71,16 @@ describe('e-mail code sign-in', () => {
   test.each([
     { failureCount: 4, expectedStatus: 200 },
     { failureCount: 5, expectedStatus: 422 },
-  ])('the right code returns $expectedStatus after $failureCount failures', async ({ failureCount, expectedStatus }) => {
-    const { email, code } = await requestCodeForNewAddress();
-    await Promise.all(Array.from({ length: failureCount }, () => verifyCode(email, getWrongCode(code))));
-    await verifyCode(email, code).expect(expectedStatus);
-  });
+  ])(
+    'the right code returns $expectedStatus after $failureCount failures',
+    async ({ failureCount, expectedStatus }) => {
+      const { email, code } = await requestCodeForNewAddress();
+      await Promise.all(
+        Array.from({ length: failureCount }, () => verifyCode(email, getWrongCode(code))),
+      );
+      await verifyCode(email, code).expect(expectedStatus);
+    },
+  );
 
   test('a code is refused for another address', async () => {
     const { code } = await requestCodeForNewAddress();
@@ -134,8 +147,15 @@ describe('sessions', () => {
 describe('PATCH /account', () => {
   test('stores the language and the acceptance of the terms', async () => {
     const { api } = await signInByEmail(server, createEmailAddress());
-    const { body } = await api.patch('/account').send({ language: 'tr', hasAcceptedTerms: true }).expect(200);
-    expect(body).toMatchObject({ language: 'tr', termsAcceptedAt: expect.any(String), leverageRiskAcceptedAt: null });
+    const { body } = await api
+      .patch('/account')
+      .send({ language: 'tr', hasAcceptedTerms: true })
+      .expect(200);
+    expect(body).toMatchObject({
+      language: 'tr',
+      termsAcceptedAt: expect.any(String),
+      leverageRiskAcceptedAt: null,
+    });
   });
 
   test('updates the cached session', async () => {

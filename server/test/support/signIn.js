@@ -7,7 +7,9 @@ export const createEmailAddress = () => `${randomUUID()}@example.com`;
 export const getWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 
 export async function requestSignInCode(server, email) {
-  const { code } = await readEmailCode(server, email, () => server.api.post('/auth/code').send({ email }).expect(204));
+  const { code } = await readEmailCode(server, email, () =>
+    server.api.post('/auth/code').send({ email }).expect(204),
+  );
   return code;
 }
 

@@ -14,7 +14,8 @@ const EMAIL_PATTERN =
 export const normalizeEmail = (text) => text.normalize('NFKC').trim().toLowerCase();
 
 /** @param {string} email The result of `normalizeEmail`. */
-export const isValidEmail = (email) => email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
+export const isValidEmail = (email) =>
+  email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
 
 /** Keeps the digits of a typed or pasted code: "123 456" becomes "123456". */
 export const normalizeCode = (text) => text.normalize('NFKC').replace(/\D/g, '');

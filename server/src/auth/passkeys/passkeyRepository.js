@@ -3,7 +3,10 @@ import { queryRow, queryRows } from '../../db/queries.js';
 const PASSKEY_COLUMNS = 'id, credential_id, device_name, created_at, last_used_at';
 
 export async function insertChallenge(db, { challenge, sessionId, expiresAt }) {
-  await db.query('INSERT INTO passkey_challenges (challenge, session_id, expires_at) VALUES ($1, $2, $3)', [challenge, sessionId, expiresAt]);
+  await db.query(
+    'INSERT INTO passkey_challenges (challenge, session_id, expires_at) VALUES ($1, $2, $3)',
+    [challenge, sessionId, expiresAt],
+  );
 }
 
 /** Returns whether the challenge was outstanding for `sessionId`, which is null for a sign-in. */
@@ -30,19 +33,34 @@ export function insertPasskey(db, { userId, credential, deviceName, createdAt })
 }
 
 export function listPasskeys(db, userId) {
-  return queryRows(db, `SELECT ${PASSKEY_COLUMNS} FROM passkeys WHERE user_id = $1 ORDER BY created_at DESC`, [userId]);
+  return queryRows(
+    db,
+    `SELECT ${PASSKEY_COLUMNS} FROM passkeys WHERE user_id = $1 ORDER BY created_at DESC`,
+    [userId],
+  );
 }
 
 export function findPasskeyByCredentialId(db, credentialId) {
-  return queryRow(db, 'SELECT id, user_id, public_key, signature_counter FROM passkeys WHERE credential_id = $1', [credentialId]);
+  return queryRow(
+    db,
+    'SELECT id, user_id, public_key, signature_counter FROM passkeys WHERE credential_id = $1',
+    [credentialId],
+  );
 }
 
 export async function recordPasskeyUse(db, passkeyId, { signatureCounter, usedAt }) {
-  await db.query('UPDATE passkeys SET signature_counter = $2, last_used_at = $3 WHERE id = $1', [passkeyId, signatureCounter, usedAt]);
+  await db.query('UPDATE passkeys SET signature_counter = $2, last_used_at = $3 WHERE id = $1', [
+    passkeyId,
+    signatureCounter,
+    usedAt,
+  ]);
 }
 
 /** Returns whether the passkey existed. */
 export async function deletePasskey(db, userId, passkeyId) {
-  const { rowCount } = await db.query('DELETE FROM passkeys WHERE user_id = $1 AND id = $2', [userId, passkeyId]);
+  const { rowCount } = await db.query('DELETE FROM passkeys WHERE user_id = $1 AND id = $2', [
+    userId,
+    passkeyId,
+  ]);
   return rowCount > 0;
 }

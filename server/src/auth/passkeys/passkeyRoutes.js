@@ -14,7 +14,11 @@ export function createPasskeyHandlers(passkeys) {
 }
 
 /** Serves the files from which iOS and Android learn that the app may use this domain's passkeys. */
-export function createAssociationRouter({ appleAppId, androidPackageName, androidCertFingerprints }) {
+export function createAssociationRouter({
+  appleAppId,
+  androidPackageName,
+  androidCertFingerprints = [],
+}) {
   const router = express.Router();
   if (appleAppId) {
     router.get('/.well-known/apple-app-site-association', (request, response) =>
@@ -25,7 +29,10 @@ export function createAssociationRouter({ appleAppId, androidPackageName, androi
     router.get('/.well-known/assetlinks.json', (request, response) =>
       response.json([
         {
-          relation: ['delegate_permission/common.handle_all_urls', 'delegate_permission/common.get_login_creds'],
+          relation: [
+            'delegate_permission/common.handle_all_urls',
+            'delegate_permission/common.get_login_creds',
+          ],
           target: {
             namespace: 'android_app',
             package_name: androidPackageName,

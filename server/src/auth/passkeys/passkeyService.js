@@ -21,7 +21,8 @@ import { getRelyingParty } from './relyingParty.js';
 const CHALLENGE_TTL_MS = 5 * 60 * 1000;
 const MAX_PASSKEY_COUNT = 20;
 
-const createInvalidPasskeyError = (reason) => new ApiError(422, 'invalid_passkey', `credential was refused: ${reason}`);
+const createInvalidPasskeyError = (reason) =>
+  new ApiError(422, 'invalid_passkey', `credential was refused: ${reason}`);
 
 export function createPasskeyService({ config, pool, clock, services }, { pins, signIns }) {
   const relyingParty = getRelyingParty(config);
@@ -35,7 +36,8 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
   async function verifyCeremony(verifyResponse, { sessionId, ...options }) {
     const result = await verifyResponse({
       ...options,
-      expectedChallenge: (challenge) => consumeChallenge(pool, { challenge, sessionId, now: clock.now() }),
+      expectedChallenge: (challenge) =>
+        consumeChallenge(pool, { challenge, sessionId, now: clock.now() }),
       expectedOrigin: relyingParty.origins,
       expectedRPID: relyingParty.id,
       requireUserVerification: true,
@@ -53,7 +55,11 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
       await pins.verifyPin({ userId: session.userId, pin, address });
       const passkeys = await listPasskeys(pool, session.userId);
       if (passkeys.length >= MAX_PASSKEY_COUNT) {
-        throw new ApiError(409, 'too_many_passkeys', `The account has maxCount=${MAX_PASSKEY_COUNT} passkeys`);
+        throw new ApiError(
+          409,
+          'too_many_passkeys',
+          `The account has maxCount=${MAX_PASSKEY_COUNT} passkeys`,
+        );
       }
       const user = await services.accounts.findUser(session.userId);
       const options = await generateRegistrationOptions({
@@ -71,7 +77,10 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
     },
 
     async registerPasskey(session, credential) {
-      const { registrationInfo } = await verifyCeremony(verifyRegistrationResponse, { sessionId: session.id, response: credential });
+      const { registrationInfo } = await verifyCeremony(verifyRegistrationResponse, {
+        sessionId: session.id,
+        response: credential,
+      });
       const { userId, deviceName } = session;
       return runTransaction(pool, async (client) => {
         const passkey = await insertPasskey(client, {
@@ -113,7 +122,10 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
           counter: Number(passkey.signatureCounter),
         },
       });
-      await recordPasskeyUse(pool, passkey.id, { signatureCounter: authenticationInfo.newCounter, usedAt: clock.now() });
+      await recordPasskeyUse(pool, passkey.id, {
+        signatureCounter: authenticationInfo.newCounter,
+        usedAt: clock.now(),
+      });
       return signIns.signInUser(passkey.userId, device);
     },
 
