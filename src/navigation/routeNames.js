@@ -4,6 +4,8 @@ export const ROUTES = {
   welcome: 'Welcome',
   signInCode: 'SignInCode', // { email }
   securitySetup: 'SecuritySetup',
+  pinLocked: 'PinLocked',
+  deletionPending: 'DeletionPending',
   chart: 'Chart', // { symbol }
   orderDetail: 'OrderDetail', // { orderId }
   positionDetail: 'PositionDetail', // { positionId }

@@ -7,6 +7,8 @@ export const preferencesSlice = createSlice({
     appearance: 'system',
     /** A language tag, or null to follow the device. */
     language: null,
+    hasSkippedWelcome: false,
+    hasBiometricKey: false,
     areBalancesHidden: false,
     spotSymbol: 'BTC-USDT',
     futuresSymbol: 'BTCUSDT',
