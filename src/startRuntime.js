@@ -1,6 +1,8 @@
 import { startI18n } from './i18n/startI18n';
 import { startRealtime } from './services/socket/startRealtime';
 import { createStore } from './store/createStore';
+import { startFavouritesSync } from './store/startFavouritesSync';
+import { startMarketSync } from './store/startMarketSync';
 import { startPreferencesSync } from './store/startPreferencesSync';
 import { startSessionSync } from './store/startSessionSync';
 
@@ -12,6 +14,8 @@ export async function startRuntime({ config, services, preloadedState }) {
   const stopSyncFunctions = await Promise.all([
     startPreferencesSync(dependencies),
     startSessionSync(dependencies),
+    startMarketSync(dependencies),
+    startFavouritesSync(dependencies),
   ]);
   const { i18n, stop: stopI18n } = await startI18n(dependencies);
   const { socketClient, stop: stopRealtime } = await startRealtime(dependencies);

@@ -1,6 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api';
+import { catalogSlice } from './catalogSlice';
 import { connectionSlice } from './connectionSlice';
+import { favouritesSlice } from './favouritesSlice';
 import { kycPromptSlice } from './kycPromptSlice';
 import { marketDataSlice } from './marketDataSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -9,7 +11,9 @@ import { supportSlice } from './supportSlice';
 
 const reducer = combineSlices(
   api,
+  catalogSlice,
   connectionSlice,
+  favouritesSlice,
   kycPromptSlice,
   marketDataSlice,
   preferencesSlice,

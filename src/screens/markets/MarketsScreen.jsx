@@ -1,12 +1,112 @@
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton, Screen, TabHeader } from '../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { api } from '../../api';
+import { ChipGroup, QueryContent, Screen, TextTabs } from '../../components';
+import { MarketRow } from '../../components/market/MarketRow';
+import { useMarkets } from '../../hooks/useCatalog';
+import { useOpenMarket } from '../../hooks/useOpenMarket';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { GUTTER } from '../../theme';
+import { EmptyMarketList } from './EmptyMarketList';
+import { FeaturedMarkets } from './FeaturedMarkets';
+import { FILTERS, SECTIONS } from './listMarkets';
+import { FeaturedMarketsSkeleton, MarketRowsSkeleton } from './MarketsSkeleton';
+import { MarketsTopBar } from './MarketsTopBar';
+import { SortHeader } from './SortHeader';
+import { useMarketList } from './useMarketList';
+
+const MIN_SPARKLINE_SCREEN_WIDTH = 360;
+const SPARKLINE_POLLING_INTERVAL_MS = 300_000;
+
+// FlashList's default would scroll after a row that changes its rank.
+const SCROLL_ANCHORING = { disabled: true };
+
+const getMarketKey = (market) => market.symbol;
+
+function ListHeader({ marketsQuery, list, onOpenMarket }) {
+  const { t } = useTranslation();
+  const { currentData: markets, isFetching } = marketsQuery;
+  return (
+    <>
+      {!markets && isFetching && <FeaturedMarketsSkeleton />}
+      {markets && list.searchText === '' && (
+        <FeaturedMarkets markets={markets} onPress={onOpenMarket} />
+      )}
+      <TextTabs
+        options={SECTIONS.map((value) => ({ value, label: t(`markets.sections.${value}`) }))}
+        value={list.section}
+        onChange={list.setSection}
+      />
+      {markets && (
+        <ChipGroup
+          label={t('markets.filter')}
+          options={Object.keys(FILTERS).map((value) => ({
+            value,
+            label: t(`markets.filters.${value}`),
+          }))}
+          value={list.filter}
+          style={styles.filters}
+          onChange={list.changeFilter}
+        />
+      )}
+      {list.markets.length > 0 && <SortHeader sort={list.sort} onSort={list.sortByField} />}
+    </>
+  );
+}
 
 export function MarketsScreen() {
-  const { t } = useTranslation();
+  const marketsQuery = useMarkets();
+  const list = useMarketList();
+  const openMarket = useOpenMarket();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSparklines = width / fontScale >= MIN_SPARKLINE_SCREEN_WIDTH;
+
+  const sparklinesQuery = api.endpoints.listSparklines.useQuerySubscription(undefined, {
+    pollingInterval: useIsFocused() ? SPARKLINE_POLLING_INTERVAL_MS : 0,
+  });
+  const refreshScreen = () => Promise.all([marketsQuery.refetch(), sparklinesQuery.refetch()]);
+  const refreshControl = usePullToRefresh(refreshScreen);
+
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list.searchText]);
+
+  const renderItem = useCallback(
+    ({ item }) => <MarketRow market={item} hasSparkline={hasSparklines} onPress={openMarket} />,
+    [hasSparklines, openMarket],
+  );
+
   return (
     <Screen isTab>
-      <TabHeader title={t('tabs.Markets')} />
-      <ListSkeleton />
+      <MarketsTopBar onSearch={list.setSearchText} />
+      <FlashList
+        ref={listRef}
+        data={list.markets}
+        keyExtractor={getMarketKey}
+        renderItem={renderItem}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          <ListHeader marketsQuery={marketsQuery} list={list} onOpenMarket={openMarket} />
+        }
+        ListEmptyComponent={
+          <QueryContent
+            query={{ ...marketsQuery, refetch: refreshScreen }}
+            skeleton={<MarketRowsSkeleton />}
+          >
+            {() => <EmptyMarketList list={list} />}
+          </QueryContent>
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: GUTTER, paddingTop: 10 } });

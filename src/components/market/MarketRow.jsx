@@ -1,0 +1,105 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTicker } from '../../hooks/useMarketData';
+import { GUTTER, HEIGHTS, RADII, TONES, useTheme } from '../../theme';
+import { formatPairName } from '../../utils/formatPairName';
+import { getSignColor } from '../../utils/numberFormatters';
+import { AppText } from '../AppText';
+import { CoinIcon } from '../CoinIcon';
+import { Touchable } from '../Touchable';
+import { FlashingPrice } from './FlashingPrice';
+import { MarketSparkline } from './MarketSparkline';
+
+export const CHANGE_COLUMN_WIDTH = 74;
+export const COLUMN_GAP = 10;
+
+function ChangePill({ label, tone }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[tone.background] }]}>
+      <AppText variant="footnote" weight="semibold" color={tone.foreground} isNumeric>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** A market's name, volume, price and change. It selects its own ticker. */
+export const MarketRow = memo(function MarketRow({ market, hasSparkline, onPress, style }) {
+  const { t } = useTranslation();
+  const { formatCompact, formatPercent, formatPrice } = useFormatters();
+  const ticker = useTicker(market.symbol);
+  const isFutures = market.kind === 'futures';
+  const isHalted = market.status === 'halted';
+  const change = formatPercent(ticker?.changePct);
+  const volume = formatCompact(ticker?.lastPrice && ticker.quoteVolume);
+
+  return (
+    <Touchable
+      aria-label={t(isHalted ? 'markets.row.haltedLabel' : 'markets.row.label', {
+        pair: formatPairName(market.symbol),
+        price: formatPrice(ticker?.lastPrice, market),
+        change,
+        volume,
+      })}
+      style={[styles.row, style]}
+      onPress={() => onPress(market)}
+    >
+      <CoinIcon asset={market.base} size={32} />
+      <View style={styles.name}>
+        <View style={styles.pair}>
+          <AppText variant="label">{market.base}</AppText>
+          <AppText variant="caption" weight="medium" color="textMuted">
+            {isFutures ? t('markets.perpetual') : `/${market.quote}`}
+          </AppText>
+        </View>
+        <AppText variant="caption" color="textMuted" isNumeric>
+          {t('markets.row.volume', { volume })}
+        </AppText>
+      </View>
+      <View style={styles.trend}>
+        {hasSparkline && (
+          <MarketSparkline
+            symbol={market.symbol}
+            changePct={ticker?.changePct}
+            width={48}
+            height={24}
+          />
+        )}
+        <View style={[styles.price, hasSparkline && styles.alignedPrice]}>
+          <FlashingPrice market={market} ticker={ticker} />
+        </View>
+      </View>
+      {isHalted ? (
+        <ChangePill label={t('markets.halted')} tone={TONES.accent} />
+      ) : (
+        <ChangePill label={change} tone={TONES[getSignColor(ticker?.changePct)] ?? TONES.neutral} />
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: COLUMN_GAP,
+    minHeight: HEIGHTS.listRow,
+    paddingHorizontal: GUTTER,
+  },
+  name: { flex: 1, gap: 1, marginRight: -6 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+  trend: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  price: { alignItems: 'flex-end' },
+  alignedPrice: { minWidth: 80 },
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: CHANGE_COLUMN_WIDTH,
+    minHeight: 32,
+    paddingHorizontal: 4,
+    borderRadius: RADII.chip,
+  },
+});
