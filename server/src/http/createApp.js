@@ -1,3 +1,4 @@
+import { MAX_UPLOAD_BYTES } from '@daric/trading-rules/uploads';
 import express from 'express';
 import { middleware as createValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
@@ -46,6 +47,7 @@ export function createApp({ config, logger, services, handlers, routers }) {
     createValidator({
       apiSpec: contract,
       validateSecurity: false,
+      fileUploader: { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 0 } },
       validateResponses: config.validateResponses,
     }),
   );
