@@ -5,7 +5,7 @@ CREATE SEQUENCE deposit_address_index AS integer;
 -- A row outlives its user, so that a deposit to a deleted account is still recognized and held.
 CREATE TABLE deposit_addresses (
   account_id uuid NOT NULL REFERENCES accounts,
-  network text NOT NULL,
+  network text NOT NULL REFERENCES networks,
   address_index integer NOT NULL,
   address text NOT NULL,
   memo text,
@@ -19,7 +19,7 @@ CREATE TABLE transfers (
   account_id uuid REFERENCES accounts,
   type text NOT NULL CHECK (type IN ('deposit', 'withdrawal')),
   asset text NOT NULL REFERENCES assets,
-  network text NOT NULL,
+  network text NOT NULL REFERENCES networks,
   address text,
   memo text,
   amount numeric NOT NULL CHECK (amount > 0),
@@ -41,13 +41,13 @@ CREATE UNIQUE INDEX ON transfers (network, tx_hash, asset, address, output_index
 CREATE INDEX ON transfers (account_id, id);
 CREATE INDEX ON transfers (account_id, type, id);
 CREATE INDEX ON transfers (account_id, id) WHERE status IN ('pending', 'confirming');
-CREATE INDEX ON transfers (network, type, id) WHERE status IN ('pending', 'confirming');
+CREATE INDEX ON transfers (type, status, id) WHERE status IN ('pending', 'confirming');
 
 CREATE TABLE withdrawal_intents (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   asset text NOT NULL REFERENCES assets,
-  network text NOT NULL,
+  network text NOT NULL REFERENCES networks,
   address text NOT NULL,
   memo text,
   amount numeric NOT NULL,
@@ -57,8 +57,3 @@ CREATE TABLE withdrawal_intents (
   transfer_id bigint UNIQUE REFERENCES transfers
 );
 CREATE INDEX ON withdrawal_intents (user_id);
-
-CREATE TABLE withdrawal_review_thresholds (
-  asset text PRIMARY KEY REFERENCES assets,
-  amount numeric NOT NULL CHECK (amount >= 0)
-);

@@ -2,7 +2,7 @@
 
 -- The newest block whose deposits are final. A null block_hash skips the reorganization check once.
 CREATE TABLE chain_cursors (
-  network text PRIMARY KEY,
+  network text PRIMARY KEY REFERENCES networks,
   block_height integer NOT NULL,
   block_hash text
 );
@@ -11,7 +11,7 @@ CREATE TABLE chain_cursors (
 -- oldest first. They share a nonce or their inputs, so at most one of them can be mined.
 CREATE TABLE outgoing_transactions (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  network text NOT NULL,
+  network text NOT NULL REFERENCES networks,
   transfer_id bigint REFERENCES transfers,
   sweep_address text,
   versions jsonb NOT NULL,
@@ -27,7 +27,7 @@ CREATE INDEX ON outgoing_transactions (network, sweep_address) WHERE sweep_addre
 
 -- Funds on deposit addresses, on networks that sweep. dust_amount is what remains once no sweep is due.
 CREATE TABLE sweep_sources (
-  network text NOT NULL,
+  network text NOT NULL REFERENCES networks,
   asset text NOT NULL REFERENCES assets,
   address text NOT NULL,
   due_at timestamptz,

@@ -1,0 +1,40 @@
+import { queryRow, queryRows } from '../../db/queries.js';
+
+export function findDepositAddress(db, { accountId, network }) {
+  return queryRow(
+    db,
+    'SELECT address, memo FROM deposit_addresses WHERE account_id = $1 AND network = $2',
+    [accountId, network],
+  );
+}
+
+export async function reserveAddressIndex(db) {
+  const { addressIndex } = await queryRow(
+    db,
+    "SELECT nextval('deposit_address_index')::integer AS address_index",
+  );
+  return addressIndex;
+}
+
+export async function insertDepositAddress(
+  db,
+  { accountId, network, addressIndex, address, memo },
+) {
+  await db.query(
+    `INSERT INTO deposit_addresses (account_id, network, address_index, address, memo)
+     VALUES ($1, $2, $3, $4, $5) ON CONFLICT (account_id, network) DO NOTHING`,
+    [accountId, network, addressIndex, address, memo],
+  );
+}
+
+/** Returns `{ paymentIndex, accountId }` for each of `payments` that pays an account's address. */
+export function listPaymentOwners(db, network, payments) {
+  return queryRows(
+    db,
+    `SELECT (payment.position - 1)::integer AS payment_index, account_id
+     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS payment (address, memo, position)
+     JOIN deposit_addresses AS own
+       ON own.network = $1 AND own.address = payment.address AND coalesce(own.memo, '') = payment.memo`,
+    [network, payments.map(({ address }) => address), payments.map(({ memo }) => memo ?? '')],
+  );
+}

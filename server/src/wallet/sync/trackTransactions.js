@@ -1,0 +1,123 @@
+import { ChainNodeError } from '../../chains/chainGateway.js';
+import { runTransferTransaction } from '../runTransferTransaction.js';
+import { lockTransfer } from '../transferRepository.js';
+import {
+  markWithdrawalUnsent,
+  updateWithdrawalProgress,
+} from '../withdrawals/withdrawalRepository.js';
+import { completeWithdrawal, failWithdrawal } from '../withdrawals/withdrawalSettlement.js';
+import { countConfirmations } from './confirmations.js';
+import {
+  appendTransactionVersion,
+  finishOutgoingTransaction,
+  listPendingTransactions,
+} from './outgoingTransactionRepository.js';
+import { setAlert } from './setAlert.js';
+
+const REPLACEMENT_DELAY = { blockCount: 3, minDurationMs: 3 * 60_000 };
+const STUCK_ALERT_DELAY = { blockCount: 12, minDurationMs: 15 * 60_000 };
+
+function hasElapsed({ blockCount, minDurationMs }, { since, now, network }) {
+  return now - new Date(since) >= Math.max(blockCount * network.blockTimeMs, minDurationMs);
+}
+
+async function findVersionOutcome(gateway, versions) {
+  for (const version of versions.toReversed()) {
+    const outcome = await gateway.findOutcome(version);
+    if (outcome) {
+      return { ...outcome, txHash: version.txHash };
+    }
+  }
+  return null;
+}
+
+function settleTransaction(context, { id, transferId }, { status, txHash }) {
+  return runTransferTransaction(context, async (transaction) => {
+    const wasPending = await finishOutgoingTransaction(transaction.client, id, status);
+    if (!wasPending || !transferId) {
+      return;
+    }
+    const withdrawal = { ...(await lockTransfer(transaction.client, transferId)), txHash };
+    if (status === 'succeeded') {
+      await completeWithdrawal(context, transaction, withdrawal);
+    } else if (status === 'failed') {
+      await failWithdrawal(context, transaction, withdrawal, 'refused_by_network');
+    } else {
+      transaction.publishTransfer(await markWithdrawalUnsent(transaction.client, transferId));
+    }
+  });
+}
+
+async function reportProgress(context, { transferId }, progress) {
+  if (!transferId) {
+    return;
+  }
+  await runTransferTransaction(context, async ({ client, publishTransfer }) => {
+    const changedTransfer = await updateWithdrawalProgress(client, { id: transferId, ...progress });
+    if (changedTransfer) {
+      publishTransfer(changedTransfer);
+    }
+  });
+}
+
+/** Returns the version to broadcast: the newest, or a stored replacement if that has waited too long. */
+async function prepareVersion(
+  { pool, clock },
+  { gateway, network },
+  { id, versions, lastSignedAt },
+) {
+  const now = clock.now();
+  const isOverdue = hasElapsed(REPLACEMENT_DELAY, { since: lastSignedAt, now, network });
+  const replacement = isOverdue ? await gateway.signReplacement?.(versions.at(-1)) : null;
+  if (!replacement) {
+    return versions.at(-1);
+  }
+  await appendTransactionVersion(pool, { id, signedTransaction: replacement, signedAt: now });
+  return replacement;
+}
+
+/** Advances one transaction. Returns a description if it is stuck, or else null. */
+async function trackTransaction(context, chain, transaction) {
+  const { gateway, network, tipHeight } = chain;
+  const outcome = await findVersionOutcome(gateway, transaction.versions);
+  if (outcome) {
+    const confirmations = countConfirmations(outcome.blockHeight, tipHeight, network);
+    if (confirmations === network.confirmationCount) {
+      await settleTransaction(context, transaction, outcome);
+    } else {
+      await reportProgress(context, transaction, { txHash: outcome.txHash, confirmations });
+    }
+    return null;
+  }
+
+  const version = await prepareVersion(context, chain, transaction);
+  await reportProgress(context, transaction, { txHash: version.txHash, confirmations: 0 });
+  let broadcastResult = 'The node accepted it';
+  try {
+    await gateway.broadcastTransaction(version);
+  } catch (error) {
+    // A refusal proves nothing, because another node may hold the transaction. It stays pending.
+    if (!(error instanceof ChainNodeError)) {
+      throw error;
+    }
+    broadcastResult = error.message;
+  }
+  const isStuck = hasElapsed(STUCK_ALERT_DELAY, {
+    since: transaction.createdAt,
+    now: context.clock.now(),
+    network,
+  });
+  return isStuck
+    ? `Outgoing transaction id=${transaction.id} on network=${network.code} is unmined since createdAt=${transaction.createdAt}. ${broadcastResult}.`
+    : null;
+}
+
+/** Broadcasts stored transactions until they are mined, and settles them once they are final. */
+export async function trackTransactions(context, chain) {
+  let oldestStuckDescription = null;
+  for (const transaction of await listPendingTransactions(context.pool, chain.network.code)) {
+    const stuckDescription = await trackTransaction(context, chain, transaction);
+    oldestStuckDescription ??= stuckDescription;
+  }
+  await setAlert(context, `transaction_stuck:${chain.network.code}`, oldestStuckDescription);
+}

@@ -1,0 +1,26 @@
+import { calculateWithdrawalTotal } from '@daric/trading-rules/withdrawals';
+import { findNetwork } from '../networkRepository.js';
+
+/** Enqueues the e-mail `template` about an intent or a withdrawal. */
+export async function enqueueWithdrawalMail({ services }, client, { template, withdrawal, code }) {
+  const { userId, asset, amount, fee, address, memo, txHash } = withdrawal;
+  const network = await findNetwork(client, withdrawal.network);
+  await services.mail.enqueueMail(client, {
+    userId,
+    template,
+    values: {
+      // i18next selects a template's `body_memo` by this context.
+      context: memo === null ? undefined : 'memo',
+      networkName: network.name,
+      networkCode: network.code,
+      total: calculateWithdrawalTotal(withdrawal).toString(),
+      asset,
+      amount,
+      fee,
+      address,
+      memo,
+      txHash,
+      code,
+    },
+  });
+}
