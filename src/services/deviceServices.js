@@ -56,7 +56,7 @@
  * Both functions resolve with no images when the user cancels, and reject with an error whose
  * `code` is 'permission', 'camera_unavailable' or 'others'.
  * @typedef {object} ImagePicker
- * @property {(options: { limit: number }) => Promise<PickedImage[]>} pickImages
+ * @property {(options: { limit: number }) => Promise<PickedImage[]>} pickImages Older Android pickers ignore `limit`.
  * @property {(options: { camera: 'front' | 'back' }) => Promise<PickedImage[]>} takePhoto
  *
  * @typedef {object} PickedImage

@@ -12,7 +12,7 @@ function pickImages({ limit }) {
       accept: 'image/*',
       multiple: limit > 1,
     });
-    input.onchange = () => resolve([...input.files].slice(0, limit).map(toPickedImage));
+    input.onchange = () => resolve([...input.files].map(toPickedImage));
     input.oncancel = () => resolve([]);
     input.click();
   });
