@@ -1,0 +1,96 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, AppTextInput, IconButton } from '../../components';
+import { useDecimalInput } from '../../hooks/useDecimalInput';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createStylesHook, RADII } from '../../theme';
+import { AssetAmountCard } from './AssetAmountCard';
+
+const FLIP_BUTTON_SIZE = 46;
+const CARD_GAP = 6;
+
+/** The From and To cards with the flip button. `form` is the result of `useConvertForm`. */
+export function ConvertFields({ form, toAmount, isDisabled }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const [isFocused, setIsFocused] = useState(false);
+  const { inputProps, error: inputError } = useDecimalInput({
+    value: form.values.fromAmount,
+    onChangeValue: form.setFromAmount,
+  });
+  const toAmountText = formatNumber(toAmount);
+
+  return (
+    <View>
+      <AssetAmountCard
+        label={t('convert.from')}
+        sheetTitle={t('convert.fromSheetTitle')}
+        asset={form.values.fromAsset}
+        amountLength={inputProps.value.length}
+        error={inputError ?? form.amountError}
+        isFocused={isFocused}
+        isDisabled={isDisabled}
+        onChangeAsset={form.setFromAsset}
+        onMax={form.setFromAmount}
+        renderAmount={(variant) => (
+          <AppTextInput
+            aria-label={t('convert.amount')}
+            placeholder="0"
+            variant={variant}
+            weight="bold"
+            readOnly={isDisabled}
+            style={styles.input}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            {...inputProps}
+          />
+        )}
+      />
+      <IconButton
+        icon={ArrowDownUp}
+        size={18}
+        color="onPrimary"
+        label={t('convert.flip')}
+        disabled={isDisabled}
+        style={styles.flipButton}
+        onPress={form.flipPair}
+      />
+      <AssetAmountCard
+        label={t('convert.to')}
+        sheetTitle={t('convert.toSheetTitle')}
+        asset={form.values.toAsset}
+        amountLength={toAmountText.length}
+        isDisabled={isDisabled}
+        onChangeAsset={form.setToAsset}
+        renderAmount={(variant) => (
+          <AppText
+            variant={variant}
+            weight="bold"
+            color={toAmount ? 'text' : 'textMuted'}
+            align="right"
+          >
+            {toAmountText}
+          </AppText>
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  input: { flex: 1, textAlign: 'right' },
+  flipButton: {
+    zIndex: 1,
+    alignSelf: 'center',
+    width: FLIP_BUTTON_SIZE,
+    height: FLIP_BUTTON_SIZE,
+    marginVertical: (CARD_GAP - FLIP_BUTTON_SIZE) / 2,
+    borderRadius: RADII.round,
+    borderWidth: 4,
+    borderColor: colors.background,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { api } from '../../api';
+import { ScrollBody } from '../../components';
+import { ROUTES } from '../../navigation/routeNames';
+import { useServices } from '../../services/ServicesContext';
+import { ConvertActions } from './ConvertActions';
+import { ConvertBenefits } from './ConvertBenefits';
+import { ConvertFields } from './ConvertFields';
+import { QuoteCard } from './QuoteCard';
+import { QuoteError } from './QuoteError';
+import { RecentConversions } from './RecentConversions';
+import { useConvertForm } from './useConvertForm';
+import { useQuoteFlow } from './useQuoteFlow';
+
+function ConvertForm({ initialPair }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const flow = useQuoteFlow();
+  const form = useConvertForm(initialPair, flow.discardQuote);
+
+  function handleGetQuote() {
+    Keyboard.dismiss();
+    flow.requestQuote(form.values);
+  }
+
+  function handleUseAmount(fromAmount) {
+    form.setFromAmount(fromAmount);
+    flow.requestQuote({ ...form.values, fromAmount });
+  }
+
+  async function handleConfirm() {
+    const { data: conversion } = await flow.executeQuote();
+    haptics.trigger(conversion ? 'success' : 'error');
+    if (conversion) {
+      form.setFromAmount('');
+      dispatch(api.util.upsertQueryData('getConversion', { id: conversion.id }, conversion));
+      navigation.navigate(ROUTES.conversionDetail, { quoteId: conversion.id, isResult: true });
+    }
+  }
+
+  return (
+    <ScrollBody
+      isTab
+      contentStyle={styles.content}
+      footer={
+        <ConvertActions
+          flow={flow}
+          isFormValid={form.isValid}
+          onGetQuote={handleGetQuote}
+          onConfirm={handleConfirm}
+        />
+      }
+    >
+      <ConvertFields
+        form={form}
+        toAmount={flow.status === 'expired' ? undefined : flow.quote?.toAmount}
+        isDisabled={flow.isExecuting}
+      />
+      {flow.quoteError && (
+        <QuoteError error={flow.quoteError} pair={form.values} onUseAmount={handleUseAmount} />
+      )}
+      {flow.quote ? (
+        <QuoteCard
+          quote={flow.quote}
+          status={flow.status}
+          remainingSeconds={flow.remainingSeconds}
+        />
+      ) : (
+        <ConvertBenefits />
+      )}
+      <RecentConversions />
+    </ScrollBody>
+  );
+}
+
+/** The Convert half of the Trade tab. A change of `fromAsset` or `toAsset` starts a new form. */
+export function ConvertPanel({ fromAsset, toAsset }) {
+  return <ConvertForm key={`${fromAsset}/${toAsset}`} initialPair={{ fromAsset, toAsset }} />;
+}
+
+const styles = StyleSheet.create({ content: { gap: 14 } });

@@ -1,0 +1,204 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createProblemResponse } from '../../../dev/fakes/createFakeApi';
+import { createList, createMarketState, MARKET_ROUTES } from '../../../test/marketFixtures';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { ROUTES } from '../../navigation/routeNames';
+import { networkChanged } from '../../store/connectionSlice';
+import { ConvertPanel } from './ConvertPanel';
+
+const SERVER_TIME_MS = Date.parse('2026-03-31T09:41:00Z');
+
+beforeEach(() => jest.useFakeTimers({ now: SERVER_TIME_MS }));
+afterEach(() => jest.useRealTimers());
+
+function renderPanel({ pair = { fromAsset: 'USDT', toAsset: 'XRP' }, routes, ...options } = {}) {
+  let quoteCount = 0;
+  function createQuote({ body }) {
+    quoteCount += 1;
+    return {
+      ...body,
+      id: `quote-${quoteCount}`,
+      toAmount: String(17 - quoteCount),
+      rate: '1.6',
+      marketRate: '1.6',
+      expiresAt: new Date(SERVER_TIME_MS + 10_000).toISOString(),
+      expiresInMs: 10_000,
+    };
+  }
+  return renderWithProviders(<ConvertPanel {...pair} />, {
+    preloadedState: createMarketState(),
+    routes: {
+      ...MARKET_ROUTES,
+      'GET /account': { id: 'trader', kycStatus: 'verified', frozenAt: null, language: 'en' },
+      'GET /balances': createList([
+        { asset: 'BTC', available: '0.00077922', locked: '0' },
+        { asset: 'USDT', available: '100', locked: '0' },
+      ]),
+      'GET /conversions': createList([]),
+      'POST /convert/quote': createQuote,
+      'POST /convert/execute': ({ body }) => ({ id: body.quoteId }),
+      ...routes,
+    },
+    ...options,
+  });
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+const listBodies = (fakeApi, route) => fakeApi.listRequests(route).map(({ body }) => body);
+
+async function enterAmount(text) {
+  await screen.findByText('Available 100.00');
+  fireEvent.changeText(screen.getByLabelText('Amount to convert'), text);
+}
+
+async function requestQuote(text = '10') {
+  await enterAmount(text);
+  await pressButton('Get quote');
+  await screen.findByText('Your rate is locked');
+}
+
+/** Moves the clock without running timers, as time in the background does. */
+async function returnFromBackground(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs);
+  await advanceTimers(250);
+}
+
+test('Confirm executes the quote and opens the result', async () => {
+  const { navigationRef } = await renderPanel();
+  await requestQuote();
+  await pressButton('Confirm');
+  await advanceTimers(100);
+  expect(navigationRef.getCurrentRoute().params).toEqual({ quoteId: 'quote-1', isResult: true });
+});
+
+test('Max quotes exactly the available amount', async () => {
+  const { fakeApi } = await renderPanel({ pair: { fromAsset: 'BTC' } });
+  await screen.findByText('Available 0.00077922');
+  await pressButton('Max');
+  await pressButton('Get quote');
+  await screen.findByText('Your rate is locked');
+  expect(listBodies(fakeApi, 'POST /convert/quote')).toEqual([
+    { fromAsset: 'BTC', toAsset: 'USDT', fromAmount: '0.00077922' },
+  ]);
+});
+
+test("the countdown starts at 10 when the device's clock is 3 minutes fast", async () => {
+  jest.setSystemTime(SERVER_TIME_MS + 3 * 60_000);
+  await renderPanel();
+  await requestQuote();
+  expect(screen.getByText('A new quote follows in 10 s')).toBeOnTheScreen();
+});
+
+test('after 30 s in the background the quote is expired and a new one is offered', async () => {
+  await renderPanel();
+  await requestQuote();
+  await returnFromBackground(30_000);
+  expect(await screen.findByRole('button', { name: 'Accept new quote' })).toBeOnTheScreen();
+  expect(screen.getByText('Quote expired')).toBeOnTheScreen();
+  expect(screen.getByText('15 XRP')).toBeOnTheScreen();
+});
+
+test('Confirm executes a new quote only after it is accepted', async () => {
+  const { fakeApi } = await renderPanel();
+  await requestQuote();
+  await returnFromBackground(11_000);
+  await screen.findByRole('button', { name: 'Accept new quote' });
+  await pressButton('Confirm');
+  await advanceTimers(100);
+  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([]);
+
+  await pressButton('Accept new quote');
+  await pressButton('Confirm');
+  await advanceTimers(100);
+  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([{ quoteId: 'quote-2' }]);
+});
+
+test('a quote that the server refuses as expired is replaced', async () => {
+  await renderPanel({
+    routes: { 'POST /convert/execute': createProblemResponse(422, 'quote_expired') },
+  });
+  await requestQuote();
+  await pressButton('Confirm');
+  await advanceTimers(500);
+  expect(screen.getByText('Quote expired')).toBeOnTheScreen();
+  expect(await screen.findByText('15 XRP')).toBeOnTheScreen();
+});
+
+test('an unfocused screen requests no new quote', async () => {
+  const { fakeApi, navigationRef } = await renderPanel();
+  await requestQuote();
+  act(() => navigationRef.navigate(ROUTES.profile));
+  await returnFromBackground(11_000);
+  await advanceTimers(500);
+  expect(screen.getByText('Quote expired')).toBeOnTheScreen();
+  expect(fakeApi.listRequests('POST /convert/quote')).toHaveLength(1);
+});
+
+test('after a lost reply, Retry repeats the same quote even past its deadline', async () => {
+  const { fakeApi } = await renderPanel({
+    routes: { 'POST /convert/execute': createProblemResponse(503, 'service_unavailable') },
+  });
+  await requestQuote();
+  await pressButton('Confirm');
+  await screen.findByRole('button', { name: 'Retry' });
+  await returnFromBackground(30_000);
+  await pressButton('Retry');
+  await advanceTimers(100);
+  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([
+    { quoteId: 'quote-1' },
+    { quoteId: 'quote-1' },
+  ]);
+  expect(fakeApi.listRequests('POST /convert/quote')).toHaveLength(1);
+});
+
+test('editing the amount discards the quote', async () => {
+  await renderPanel();
+  await requestQuote();
+  await enterAmount('20');
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+  expect(await screen.findByRole('button', { name: 'Get quote' })).toBeEnabled();
+});
+
+test('picking the other side’s asset flips the pair', async () => {
+  await renderPanel();
+  await pressButton('To: XRP');
+  await pressButton(/Tether/);
+  expect(await screen.findByRole('button', { name: 'From: XRP' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'To: USDT' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['100.01', "You don't have enough USDT."],
+  ['1.123456789', 'Too many decimal places. The limit for USDT is 8.'],
+])('the amount %s is refused at its field', async (text, expectedError) => {
+  await renderPanel();
+  await enterAmount(text);
+  expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Get quote' })).toBeDisabled();
+});
+
+test('an amount above the limit offers the largest amount that works', async () => {
+  const { fakeApi } = await renderPanel({
+    routes: {
+      'POST /convert/quote': createProblemResponse(422, 'convert_limit_exceeded', {
+        maxFromAmount: '62.5',
+      }),
+    },
+  });
+  await enterAmount('100');
+  await pressButton('Get quote');
+  expect(await screen.findByRole('button', { name: 'Go to Trade' })).toBeOnTheScreen();
+  await pressButton('Use this amount');
+  await advanceTimers(100);
+  expect(listBodies(fakeApi, 'POST /convert/quote').at(-1).fromAmount).toBe('62.5');
+});
+
+test('the button is disabled while offline', async () => {
+  const { store } = await renderPanel();
+  await requestQuote();
+  await act(async () => store.dispatch(networkChanged(false)));
+  expect(screen.getByRole('button', { name: 'You are offline' })).toBeDisabled();
+});
