@@ -1,4 +1,5 @@
 const ABNORMAL_CLOSE_CODE = 1006;
+const FIRST_AGENT_REPLY_ID = 1_000_000;
 
 // Just below the client's stale timeout, so that an idle connection stays open.
 const DEFAULT_HEARTBEAT_INTERVAL_MS = 9_000;
@@ -59,8 +60,8 @@ export function createScriptedSocket({ heartbeatIntervalMs = DEFAULT_HEARTBEAT_I
     agentReplyCount += 1;
     sendFrame({
       t: 'support_message',
-      id: `agent-reply-${agentReplyCount}`,
-      clientMessageId: null,
+      id: String(FIRST_AGENT_REPLY_ID + agentReplyCount),
+      clientMessageId: `agent-reply-${agentReplyCount}`,
       sender: 'agent',
       attachments: [],
       createdAt: new Date().toISOString(),

@@ -5,7 +5,7 @@ import { MAX_TRADE_COUNT, selectBook, selectTicker, selectTrades } from '../stor
 import { useChannel } from './useChannel';
 
 // The depth of a book frame.
-const BOOK_DEPTH = 50;
+export const BOOK_DEPTH = 50;
 
 export const useTicker = (symbol) => useSelector((state) => selectTicker(state, symbol));
 

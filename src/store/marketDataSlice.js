@@ -34,11 +34,12 @@ function storeTickers(state, tickers, receivedAtMs) {
   }
 }
 
+/** A batch is kept whole even above MAX_TRADE_COUNT, because the live candle must see every trade. */
 function storeTrades(state, trades) {
   for (const [symbol, newTrades] of Object.entries(groupBy(trades, 'symbol'))) {
     state.tradesBySymbol[symbol] = unionBy(original(state).tradesBySymbol[symbol], newTrades, 'id')
       .sort((first, second) => second.id - first.id)
-      .slice(0, MAX_TRADE_COUNT);
+      .slice(0, Math.max(MAX_TRADE_COUNT, newTrades.length));
   }
 }
 

@@ -5,8 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 export const LONG_PRESS_DURATION_MS = 250;
 
-/** Activates a pan on a horizontal drag, and leaves a vertical one to the enclosing ScrollView. */
-export const HORIZONTAL_PAN_CONFIG = { activeOffsetX: [-6, 6], failOffsetY: [-12, 12] };
+// A horizontal drag activates a chart's pan; a vertical one is left to the enclosing ScrollView.
+export const PAN_ACTIVE_OFFSET_X = [-6, 6];
+export const PAN_FAIL_OFFSET_Y = [-12, 12];
 
 /** Covers its parent, and renders `renderReadout(x)` while a finger rests on it or moves sideways. */
 export function TouchTracker({ renderReadout }) {
@@ -22,11 +23,21 @@ export function TouchTracker({ renderReadout }) {
     scheduleOnRN(setTouchX, null);
   }
 
-  const callbacks = { onActivate: trackTouch, onUpdate: trackTouch, onDeactivate: clearTouch };
-  const gesture = useCompetingGestures(
-    usePanGesture({ ...HORIZONTAL_PAN_CONFIG, ...callbacks, testID: 'chart-touch' }),
-    usePanGesture({ activateAfterLongPress: LONG_PRESS_DURATION_MS, ...callbacks }),
-  );
+  const dragGesture = usePanGesture({
+    testID: 'chart-touch',
+    activeOffsetX: PAN_ACTIVE_OFFSET_X,
+    failOffsetY: PAN_FAIL_OFFSET_Y,
+    onActivate: trackTouch,
+    onUpdate: trackTouch,
+    onDeactivate: clearTouch,
+  });
+  const longPressGesture = usePanGesture({
+    activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    onActivate: trackTouch,
+    onUpdate: trackTouch,
+    onDeactivate: clearTouch,
+  });
+  const gesture = useCompetingGestures(dragGesture, longPressGesture);
 
   return (
     <GestureDetector gesture={gesture}>

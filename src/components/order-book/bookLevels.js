@@ -29,19 +29,23 @@ export function accumulateBook(book, levelCount = Infinity) {
   return { bids, asks, maxCumulativeQty };
 }
 
-function groupLevels(levels, roundPrice) {
+function groupLevels(levels, depthLimit, roundPrice) {
   const qtysByPrice = new Map();
   for (const [price, qty] of levels) {
     const groupPrice = roundPrice(price).toString();
     qtysByPrice.set(groupPrice, sumDecimals([qtysByPrice.get(groupPrice) ?? 0, qty]).toString());
   }
-  return [...qtysByPrice];
+  const groups = [...qtysByPrice];
+  return levels.length < depthLimit ? groups : groups.slice(0, -1);
 }
 
-/** Merges levels into multiples of `increment`. Prices round away from the spread, so the sides never cross. */
-export function groupBook(book, increment) {
+/**
+ * Merges levels into multiples of `increment`. Prices round away from the spread, so the sides never
+ * cross. A side that reaches `depthLimit` levels loses its last group, whose quantity may be incomplete.
+ */
+export function groupBook(book, increment, depthLimit) {
   return {
-    bids: groupLevels(book.bids, (price) => roundDownToIncrement(price, increment)),
-    asks: groupLevels(book.asks, (price) => roundUpToIncrement(price, increment)),
+    bids: groupLevels(book.bids, depthLimit, (price) => roundDownToIncrement(price, increment)),
+    asks: groupLevels(book.asks, depthLimit, (price) => roundUpToIncrement(price, increment)),
   };
 }

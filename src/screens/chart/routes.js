@@ -1,2 +1,5 @@
+import { ROUTES } from '../../navigation/routeNames';
+import { ChartScreen } from './ChartScreen';
+
 /** @type {import('../../navigation/areaRoutes').AreaRoutes} */
-export const chartRoutes = {};
+export const chartRoutes = { public: { [ROUTES.chart]: ChartScreen } };

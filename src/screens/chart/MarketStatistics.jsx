@@ -1,0 +1,91 @@
+import { countDecimalPlaces, Decimal } from '@daric/trading-rules/decimal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTicker } from '../../hooks/useMarketData';
+import { GUTTER } from '../../theme';
+import { getSignColor } from '../../utils/numberFormatters';
+
+function Statistic({ label, value, align }) {
+  return (
+    <View accessible>
+      <AppText variant="micro" color="textMuted" align={align}>
+        {label}
+      </AppText>
+      <AppText variant="caption" weight="medium" align={align} isNumeric>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+/** The last price with its 24 h change, range and volume. */
+export function MarketStatistics({ market }) {
+  const { t } = useTranslation();
+  const { formatCompact, formatNumber, formatPercent, formatPrice } = useFormatters();
+  const ticker = useTicker(market.symbol) ?? {};
+  const change = ticker.lastPrice && Decimal(ticker.lastPrice).minus(ticker.openPrice);
+
+  return (
+    <View style={styles.container}>
+      <View>
+        <AppText variant="display" isNumeric>
+          {formatPrice(ticker.lastPrice, market)}
+        </AppText>
+        {change && (
+          <AppText variant="footnote" weight="semibold" color={getSignColor(change)} isNumeric>
+            {formatNumber(change, {
+              decimals: countDecimalPlaces(market.tickSize),
+              isSigned: true,
+            })}{' '}
+            ({formatPercent(ticker.changePct)})
+          </AppText>
+        )}
+        {market.kind === 'futures' && (
+          <AppText variant="micro" color="textMuted" isNumeric>
+            {t('markets.book.mark', { price: formatPrice(ticker.markPrice, market) })}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.statistics}>
+        <View style={styles.column}>
+          <Statistic
+            label={t('chart.statistics.high')}
+            value={formatPrice(ticker.highPrice, market)}
+          />
+          <Statistic
+            label={t('chart.statistics.low')}
+            value={formatPrice(ticker.lowPrice, market)}
+          />
+        </View>
+        <View style={styles.column}>
+          <Statistic
+            label={t('chart.statistics.volume', { asset: market.base })}
+            value={formatCompact(ticker.lastPrice && ticker.volume)}
+            align="right"
+          />
+          <Statistic
+            label={t('chart.statistics.volume', { asset: market.quote })}
+            value={formatCompact(ticker.lastPrice && ticker.quoteVolume)}
+            align="right"
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 4,
+  },
+  statistics: { flexDirection: 'row', gap: 24 },
+  column: { gap: 6 },
+});
