@@ -605,7 +605,8 @@ paths:
                 trailingStopPct:
                   $ref: "#/components/schemas/NullableDecimal"
                 targetMargin:
-                  $ref: "#/components/schemas/Decimal"
+                  type: string
+                  pattern: ^\d{1,20}(\.\d{1,8})?$
       responses:
         "200":
           $ref: "#/components/responses/Position"

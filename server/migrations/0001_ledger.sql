@@ -33,6 +33,20 @@ CREATE TABLE balances (
   PRIMARY KEY (account_id, asset)
 ) WITH (fillfactor = 70);
 
+-- Locks accounts and returns their balances. The second statement takes a new snapshot, which
+-- includes the changes of the previous lock holder.
+CREATE FUNCTION lock_accounts(account_ids uuid[]) RETURNS SETOF balances LANGUAGE plpgsql AS $$
+DECLARE
+  account accounts;
+BEGIN
+  FOR account IN SELECT * FROM accounts WHERE id = ANY(account_ids) FOR NO KEY UPDATE LOOP
+    IF account.kind IN ('pool', 'futures_market_maker', 'insurance_fund') THEN
+      RAISE EXCEPTION 'An account of kind=% changes only through engine commands', account.kind;
+    END IF;
+  END LOOP;
+  RETURN QUERY SELECT * FROM balances WHERE account_id = ANY(account_ids);
+END $$;
+
 -- No foreign keys: each would add one lookup and row lock per entry to the engine's batch.
 -- balance_after is available + locked, and null for accounts without balance rows.
 CREATE TABLE ledger_entries (
@@ -54,3 +68,11 @@ END $$;
 
 CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON ledger_entries
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+
+CREATE TABLE reconciliations (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  is_balanced boolean NOT NULL,
+  discrepancies jsonb NOT NULL,
+  system_totals jsonb NOT NULL,
+  checked_at timestamptz NOT NULL
+);

@@ -50,7 +50,7 @@ paths:
                 tp: { $ref: '#/components/schemas/NullableDecimal' }
                 sl: { $ref: '#/components/schemas/NullableDecimal' }
                 trailingStopPct: { $ref: '#/components/schemas/NullableDecimal' }
-                targetMargin: { $ref: '#/components/schemas/Decimal' }
+                targetMargin: { type: string, pattern: '^\d{1,20}(\.\d{1,8})?$' }
       responses:
         '200': { $ref: '#/components/responses/Position' }
         default: { $ref: '#/components/responses/Problem' }

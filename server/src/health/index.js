@@ -1,8 +1,8 @@
-export function createHealthFeature({ pool }) {
+export function createHealthFeature({ pool, services }) {
   return {
     handlers: {
       async getHealth() {
-        await pool.query('SELECT 1');
+        await Promise.all([pool.query('SELECT 1'), services.engine.execute('ping')]);
         return { status: 'ok' };
       },
       getLiveness(request, response) {

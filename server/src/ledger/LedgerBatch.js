@@ -1,5 +1,6 @@
 import { Decimal, ZERO } from '@daric/trading-rules/decimal';
 import { ApiError } from '../http/ApiError.js';
+import { groupBalanceRows } from './AccountBalances.js';
 import { hasBalanceRows } from './systemAccounts.js';
 
 function toNonNegativeDecimal(amount) {
@@ -10,16 +11,16 @@ function toNonNegativeDecimal(amount) {
   return decimal;
 }
 
-function debitAvailable(balance, amount) {
-  if (balance.available.lt(amount)) {
+/** Throws `insufficient_balance` unless `balance` has `amount` available. */
+export function assertAvailable({ asset, available }, amount) {
+  if (available.lt(amount)) {
     throw new ApiError(
       422,
       'insufficient_balance',
-      `amount=${amount} exceeds available=${balance.available} for asset=${balance.asset}`,
-      { asset: balance.asset },
+      `amount=${amount} exceeds available=${available} for asset=${asset}`,
+      { asset },
     );
   }
-  balance.available = balance.available.minus(amount);
 }
 
 /**
@@ -27,96 +28,106 @@ function debitAvailable(balance, amount) {
  * Every method is synchronous; `saveLedgerBatch` writes the result.
  */
 export class LedgerBatch {
-  #balancesByAccountId = new Map();
+  #lockedAccounts = new Map();
   changedBalances = new Set();
   entries = [];
 
   /** Registers locked accounts with their stored balance rows. */
   addAccounts(accountIds, balanceRows) {
-    for (const accountId of accountIds) {
-      this.#balancesByAccountId.set(accountId, new Map());
-    }
-    for (const { accountId, asset, available, locked } of balanceRows) {
-      const balance = { accountId, asset, available: Decimal(available), locked: Decimal(locked) };
-      this.#balancesByAccountId.get(accountId).set(asset, balance);
+    for (const [accountId, account] of groupBalanceRows(accountIds, balanceRows)) {
+      this.#lockedAccounts.set(accountId, account);
     }
   }
 
+  findAccount(accountId) {
+    return this.#lockedAccounts.get(accountId);
+  }
+
   getBalance(accountId, asset) {
-    const balances = this.#balancesByAccountId.get(accountId);
-    if (!balances) {
+    const account = this.findAccount(accountId);
+    if (!account) {
       throw new Error(`accountId=${accountId} is not locked by this batch`);
     }
-    if (!balances.has(asset)) {
-      balances.set(asset, { accountId, asset, available: ZERO, locked: ZERO });
-    }
-    return balances.get(asset);
+    return account.getBalance(asset);
+  }
+
+  /**
+   * Every balance change goes through this method.
+   * @protected
+   */
+  updateBalance(accountId, asset, applyChange) {
+    const balance = this.getBalance(accountId, asset);
+    applyChange(balance);
+    this.changedBalances.add(balance);
   }
 
   /** Moves `amount` from `available` to `locked`, or throws `insufficient_balance`. */
   lockBalance(accountId, asset, amount) {
-    const balance = this.getBalance(accountId, asset);
-    debitAvailable(balance, toNonNegativeDecimal(amount));
-    balance.locked = balance.locked.plus(amount);
-    this.changedBalances.add(balance);
+    this.updateBalance(accountId, asset, (balance) => {
+      assertAvailable(balance, toNonNegativeDecimal(amount));
+      balance.available = balance.available.minus(amount);
+      balance.locked = balance.locked.plus(amount);
+    });
   }
 
   unlockBalance(accountId, asset, amount) {
-    const balance = this.getBalance(accountId, asset);
-    if (balance.locked.lt(toNonNegativeDecimal(amount))) {
-      throw new RangeError(`amount=${amount} exceeds locked=${balance.locked} for asset=${asset}`);
-    }
-    balance.locked = balance.locked.minus(amount);
-    balance.available = balance.available.plus(amount);
-    this.changedBalances.add(balance);
+    this.updateBalance(accountId, asset, (balance) => {
+      if (balance.locked.lt(toNonNegativeDecimal(amount))) {
+        throw new RangeError(
+          `amount=${amount} exceeds locked=${balance.locked} for asset=${asset}`,
+        );
+      }
+      balance.locked = balance.locked.minus(amount);
+      balance.available = balance.available.plus(amount);
+    });
   }
 
-  /** Moves `amount` between two `available` balances as two entries that sum to zero. */
-  transferFunds({ fromAccountId, toAccountId, asset, amount, type, referenceId = null }) {
+  /**
+   * Moves `amount` between two `available` balances as two entries that sum to zero.
+   * `toReferenceId` replaces `referenceId` on the credit entry.
+   */
+  transferFunds({
+    fromAccountId,
+    toAccountId,
+    asset,
+    amount,
+    type,
+    referenceId = null,
+    toReferenceId = referenceId,
+  }) {
     const credit = toNonNegativeDecimal(amount);
-    if (credit.eq(ZERO)) {
-      return;
+    if (credit.gt(ZERO)) {
+      this.#addEntry(fromAccountId, asset, credit.neg(), type, referenceId);
+      this.#addEntry(toAccountId, asset, credit, type, toReferenceId);
     }
-    this.#addEntry({
-      accountId: fromAccountId,
-      asset,
-      amount: credit.neg(),
-      type,
-      referenceId,
-      balanceAfter: null,
-    });
-    this.#addEntry({
-      accountId: toAccountId,
-      asset,
-      amount: credit,
-      type,
-      referenceId,
-      balanceAfter: null,
-    });
   }
 
-  #addEntry(entry) {
-    if (hasBalanceRows(entry.accountId)) {
-      const balance = this.getBalance(entry.accountId, entry.asset);
-      debitAvailable(balance, entry.amount.neg());
-      entry.balanceAfter = balance.available.plus(balance.locked);
-      this.changedBalances.add(balance);
+  #addEntry(accountId, asset, amount, type, referenceId) {
+    const entry = { accountId, asset, amount, type, referenceId, balanceAfter: null };
+    if (hasBalanceRows(accountId)) {
+      this.updateBalance(accountId, asset, (balance) => {
+        assertAvailable(balance, amount.neg());
+        balance.available = balance.available.plus(amount);
+        entry.balanceAfter = balance.available.plus(balance.locked);
+      });
     }
     this.entries.push(entry);
   }
 
   /** Returns the events to pass to `publishUserEvents` after COMMIT. */
   listBalanceEvents() {
-    return [...this.changedBalances].map(({ accountId, asset, available, locked }) => ({
-      userId: accountId,
-      channel: 'balances',
-      frame: {
-        t: 'balance',
+    return [...this.changedBalances]
+      .filter(({ accountId }) => this.#lockedAccounts.has(accountId))
+      .map(({ accountId, asset, available, locked }) => ({
         userId: accountId,
-        asset,
-        available: available.toString(),
-        locked: locked.toString(),
-      },
-    }));
+        channel: 'balances',
+        frame: {
+          t: 'balance',
+          userId: accountId,
+          asset,
+          available: available.toString(),
+          locked: locked.toString(),
+        },
+      }));
   }
 }

@@ -1,3 +1,4 @@
+import { toColumns } from '../db/bulkTable.js';
 import { queryRow, queryRows } from '../db/queries.js';
 import { LedgerBatch } from './LedgerBatch.js';
 
@@ -6,30 +7,24 @@ export async function insertAccount(db, kind) {
   return id;
 }
 
+/** Locks `accountIds` until the transaction of `client` ends, and returns their balance rows. */
+export function lockAccounts(client, accountIds) {
+  return queryRows(client, {
+    name: 'lock-accounts',
+    text: 'SELECT account_id, asset, available, locked FROM lock_accounts($1)',
+    values: [accountIds],
+  });
+}
+
 /**
- * Locks `accountIds` until the transaction of `client` ends, and reads their balances.
+ * Locks `accountIds` and returns a batch that can change their balances.
  * Only the engine may lock more than one account: a second multi-account locker could deadlock it.
  */
 export async function openLedgerBatch(client, accountIds) {
-  await client.query({
-    name: 'lock-accounts',
-    text: 'SELECT FROM accounts WHERE id = ANY($1) FOR NO KEY UPDATE',
-    values: [accountIds],
-  });
-  // A separate statement takes a new snapshot, which includes the previous lock holder's changes.
-  const balanceRows = await queryRows(client, {
-    name: 'select-balances',
-    text: 'SELECT account_id, asset, available, locked FROM balances WHERE account_id = ANY($1)',
-    values: [accountIds],
-  });
   const batch = new LedgerBatch();
-  batch.addAccounts(accountIds, balanceRows);
+  batch.addAccounts(accountIds, await lockAccounts(client, accountIds));
   return batch;
 }
-
-/** Transposes `rows` into one array of strings per key, for `unnest()`. */
-const toColumns = (rows, keys) =>
-  keys.map((key) => rows.map((row) => row[key]?.toString() ?? null));
 
 export async function saveLedgerBatch(client, batch, createdAt) {
   await client.query({
@@ -64,5 +59,13 @@ export function listBalances(db, accountId) {
     `SELECT account_id AS user_id, asset, available, locked FROM balances
      WHERE account_id = $1 AND available + locked > 0 ORDER BY asset`,
     [accountId],
+  );
+}
+
+export function listBalanceRows(db, accountIds) {
+  return queryRows(
+    db,
+    'SELECT account_id, asset, available, locked FROM balances WHERE account_id = ANY($1)',
+    [accountIds],
   );
 }

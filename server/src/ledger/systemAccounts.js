@@ -1,3 +1,6 @@
+/** The ids of the accounts below and of the pools start with this; a trader's id does not. */
+export const SYSTEM_ACCOUNT_ID_PREFIX = '00000000-0000-4000-8000-';
+
 /** Ids of the accounts that migration 0001 creates. */
 export const SYSTEM_ACCOUNT_IDS = {
   external: '00000000-0000-4000-8000-000000000001',
@@ -10,7 +13,7 @@ export const SYSTEM_ACCOUNT_IDS = {
 };
 
 // These accounts have entries but no balance rows, so they need no lock and can be negative.
-const ENTRY_ONLY_ACCOUNT_IDS = new Set([
+export const ENTRY_ONLY_ACCOUNT_IDS = new Set([
   SYSTEM_ACCOUNT_IDS.external,
   SYSTEM_ACCOUNT_IDS.fees,
   SYSTEM_ACCOUNT_IDS.futuresSettlement,

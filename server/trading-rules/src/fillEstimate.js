@@ -4,6 +4,8 @@ import { isPriceWithinLimit } from './orders.js';
 
 const MAX_QUOTE_DUST = Decimal('0.01');
 
+export const createFill = (price, qty) => ({ price, qty, quoteQty: calculateNotional(price, qty) });
+
 /** Sizes the successive fills of a taker order that is given as `qty` or as `quoteQty`. */
 export class FillSequence {
   /** @type {{ price: Decimal, qty: Decimal, quoteQty: Decimal }[]} */
@@ -42,7 +44,7 @@ export class FillSequence {
   }
 
   addFill(price, qty) {
-    const fill = { price, qty, quoteQty: calculateNotional(price, qty) };
+    const fill = createFill(price, qty);
     this.#remainingAmount = this.#remainingAmount.minus(this.#isSizedInQuote ? fill.quoteQty : qty);
     this.fills.push(fill);
     return fill;

@@ -43,7 +43,7 @@ export function getTriggerDirection({ side, triggerPrice, currentPrice }) {
   return Decimal(triggerPrice).gt(currentPrice) ? 'rise' : 'fall';
 }
 
-const isPositiveMultiple = (value, increment) =>
+export const isPositiveMultiple = (value, increment) =>
   ZERO.lt(value) && Decimal(value).mod(increment).eq(ZERO);
 
 const isValidQuoteQty = (quoteQty) =>
