@@ -2,13 +2,14 @@ import { PIN_LENGTH } from '@daric/trading-rules/credentials';
 import range from 'lodash/range';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useServices } from '../services/ServicesContext';
 import { createStylesHook } from '../theme';
 import { ErrorText } from './ErrorText';
@@ -17,10 +18,6 @@ import { PinKeypad } from './PinKeypad';
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
 const SHAKE_STEP_MS = 50;
 const ROW_HEIGHTS = { regular: 72, compact: 52 };
-const SHORT_WINDOW_HEIGHT = 740;
-
-/** Tells whether a full-size keypad and its heading would not fit on the screen. */
-export const useIsShortWindow = () => useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
 function PinDots({ digitCount, error }) {
   const { t } = useTranslation();

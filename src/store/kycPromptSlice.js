@@ -1,12 +1,16 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { signedOut } from './sessionSlice';
+
+const closePrompt = () => ({ isOpen: false });
 
 export const kycPromptSlice = createSlice({
   name: 'kycPrompt',
   initialState: { isOpen: false },
   reducers: {
     kycPromptOpened: () => ({ isOpen: true }),
-    kycPromptClosed: () => ({ isOpen: false }),
+    kycPromptClosed: closePrompt,
   },
+  extraReducers: (builder) => builder.addCase(signedOut, closePrompt),
   selectors: { selectIsKycPromptOpen: (kycPrompt) => kycPrompt.isOpen },
 });
 

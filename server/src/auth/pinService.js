@@ -42,6 +42,9 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
     const failureCount = await runTransaction(pool, (client) =>
       recordPinAttempt(client, userId, pin),
     );
+    if (failureCount === MAX_PIN_FAILURES) {
+      await services.accounts.publishAccountChange(userId);
+    }
     if (failureCount > 0) {
       const remainingAttempts = MAX_PIN_FAILURES - failureCount;
       throw new ApiError(

@@ -1,9 +1,11 @@
+import { LRUCache } from 'lru-cache';
+
 /**
- * Creates a read-through cache of sessions. At `maxSize`, it evicts the entry loaded first.
+ * Creates a read-through cache of at most `maxSize` sessions.
  * @param {number} options.ttlMs Bounds how long an entry outlives a lost invalidation message.
  */
 export function createSessionCache({ clock, loadSession, maxSize, ttlMs }) {
-  const entries = new Map();
+  const entries = new LRUCache({ max: maxSize });
   let invalidationCount = 0;
 
   return {
@@ -13,7 +15,6 @@ export function createSessionCache({ clock, loadSession, maxSize, ttlMs }) {
       if (entry && nowMs < entry.staleAtMs) {
         return entry.session;
       }
-      entries.delete(key);
 
       const invalidationCountBeforeLoad = invalidationCount;
       const session = await loadSession(key);
@@ -21,9 +22,6 @@ export function createSessionCache({ clock, loadSession, maxSize, ttlMs }) {
       if (session && invalidationCount === invalidationCountBeforeLoad) {
         const staleAtMs = Math.min(nowMs + ttlMs, Date.parse(session.expiresAt));
         entries.set(key, { session, staleAtMs });
-      }
-      if (entries.size > maxSize) {
-        entries.delete(entries.keys().next().value);
       }
       return session;
     },

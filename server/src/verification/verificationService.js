@@ -1,4 +1,5 @@
 import { getDateOfBirthError, normalizeLegalName } from '@daric/trading-rules/identity';
+import countries from 'i18n-iso-countries';
 import { lockUser, updateKycStatus } from '../accounts/userRepository.js';
 import { runTransaction } from '../db/queries.js';
 import { ApiError } from '../http/ApiError.js';
@@ -18,8 +19,6 @@ const MAIL_TEMPLATES_BY_STATUS = {
   rejected: 'accounts.verificationRejected',
 };
 
-const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-
 function assertValidIdentity({ dateOfBirth, country }, now) {
   const dateOfBirthError = getDateOfBirthError(dateOfBirth, now);
   if (dateOfBirthError === 'underage') {
@@ -32,8 +31,8 @@ function assertValidIdentity({ dateOfBirth, country }, now) {
       'dateOfBirth is not a date from 1900 to today',
     );
   }
-  if (!regionNames.of(country)) {
-    throw new ApiError(400, 'invalid_request', `country=${country} is not a known region code`);
+  if (!countries.isValid(country)) {
+    throw new ApiError(400, 'invalid_request', `country=${country} is not an ISO 3166-1 code`);
   }
 }
 

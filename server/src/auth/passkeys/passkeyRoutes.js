@@ -17,7 +17,7 @@ export function createPasskeyHandlers(passkeys) {
 export function createAssociationRouter({
   appleAppId,
   androidPackageName,
-  androidCertFingerprints = [],
+  androidCertFingerprints,
 }) {
   const router = express.Router();
   if (appleAppId) {

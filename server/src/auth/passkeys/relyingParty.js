@@ -5,7 +5,7 @@ function toAndroidOrigin(fingerprint) {
 }
 
 /** Returns the WebAuthn relying party id and the origins that may use it. */
-export function getRelyingParty({ publicUrl, androidCertFingerprints = [] }) {
+export function getRelyingParty({ publicUrl, androidCertFingerprints }) {
   const { hostname, origin } = new URL(publicUrl);
   // iOS reports the associated domain, without a port.
   const origins = [origin, `https://${hostname}`, ...androidCertFingerprints.map(toAndroidOrigin)];

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { getErrorMessage, useVerifyPinMutation } from '../../../api';
+import { Screen, ScreenHeader } from '../../../components';
+import { ROUTES } from '../../../navigation/routeNames';
+import { setPin } from './pinActions';
+import { PinStep } from './PinStep';
+import { ReplacePinSteps } from './ReplacePinSteps';
+
+export function ChangePinScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const [verifyPin, { error }] = useVerifyPinMutation();
+  const [currentPin, setCurrentPin] = useState(null);
+
+  async function checkCurrentPin(pin) {
+    const { data } = await verifyPin({ body: { pin } });
+    if (data) {
+      setCurrentPin(pin);
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('auth.pinChange.header')} />
+      {currentPin ? (
+        <ReplacePinSteps onSave={(pin) => dispatch(setPin({ pin, currentPin }))} onDone={() => navigation.goBack()} />
+      ) : (
+        <PinStep
+          title={t('auth.pinChange.title')}
+          description={t('auth.pinChange.description')}
+          error={error && getErrorMessage(t, error)}
+          onSubmit={checkCurrentPin}
+          onForgotPin={() => navigation.replace(ROUTES.resetPin)}
+        />
+      )}
+    </Screen>
+  );
+}

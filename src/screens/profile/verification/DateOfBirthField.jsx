@@ -1,0 +1,51 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Field, TextField, useFieldStyles } from '../../../components';
+
+// Three named inputs, because "03/04" means a different date in different countries.
+const PARTS = [
+  { name: 'day', length: 2, autoComplete: 'birthdate-day' },
+  { name: 'month', length: 2, autoComplete: 'birthdate-month' },
+  { name: 'year', length: 4, autoComplete: 'birthdate-year' },
+];
+
+/** @param {{ day: string, month: string, year: string }} props.value */
+export function DateOfBirthField({ value, hint, error, onChange }) {
+  const { t } = useTranslation();
+  const fieldStyles = useFieldStyles();
+  const inputsRef = useRef([]);
+
+  function changePart(index, text) {
+    const { name, length } = PARTS[index];
+    const digits = text.normalize('NFKC').replace(/\D/g, '').slice(0, length);
+    onChange({ ...value, [name]: digits });
+    if (digits.length === length) {
+      inputsRef.current[index + 1]?.focus();
+    }
+  }
+
+  return (
+    <Field label={t('profile.verification.form.dateOfBirth')} hint={hint} error={error}>
+      <View style={styles.parts}>
+        {PARTS.map(({ name, autoComplete }, index) => (
+          <TextField
+            key={name}
+            ref={(input) => {
+              inputsRef.current[index] = input;
+            }}
+            placeholder={t(`profile.verification.form.dateParts.${name}`)}
+            value={value[name]}
+            onChangeText={(text) => changePart(index, text)}
+            inputMode="numeric"
+            autoComplete={autoComplete}
+            style={styles.part}
+            frameStyle={Boolean(error) && fieldStyles.invalid}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ parts: { flexDirection: 'row', gap: 8 }, part: { flex: 1 } });
