@@ -2,9 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { readEmailCode } from './support/emails.js';
 import { enterPin } from './support/enterPin.js';
 import { expect, getVisibleText, openTab, test, TEST_PIN } from './support/fixtures.js';
-import { addVirtualAuthenticator, clickButton, fillVerificationForm, openProfile, signOutFromProfile } from './support/profile.js';
+import {
+  addVirtualAuthenticator,
+  clickButton,
+  fillVerificationForm,
+  openProfile,
+  signOutFromProfile,
+} from './support/profile.js';
 
-test('acceptance check 1: signing up with an e-mail code and a PIN opens Markets and an empty Wallet', async ({ page, server }) => {
+test('acceptance check 1: signing up with an e-mail code and a PIN opens Markets and an empty Wallet', async ({
+  page,
+  server,
+}) => {
   const email = `${randomUUID()}@example.com`;
   await page.goto('/');
   await page.getByLabel('E-mail address').fill(email);
@@ -21,7 +30,10 @@ test('acceptance check 1: signing up with an e-mail code and a PIN opens Markets
   await expect(getVisibleText(page, 'No assets yet – deposit to start')).toBeVisible();
 });
 
-test('acceptance check 12: a deletion request is refused and lists the balance', async ({ page, signInTrader }) => {
+test('acceptance check 12: a deletion request is refused and lists the balance', async ({
+  page,
+  signInTrader,
+}) => {
   await signInTrader({ balances: { USDT: '100' } });
   await openProfile(page);
   await clickButton(page, 'Request data deletion');
@@ -31,7 +43,11 @@ test('acceptance check 12: a deletion request is refused and lists the balance',
   await expect(sheet.getByText('100.00 USDT')).toBeVisible();
 });
 
-test('signing in after a deletion request offers to cancel it', async ({ page, server, signInTrader }) => {
+test('signing in after a deletion request offers to cancel it', async ({
+  page,
+  server,
+  signInTrader,
+}) => {
   const { email } = await signInTrader();
   await openProfile(page);
   await clickButton(page, 'Request data deletion');
@@ -63,7 +79,11 @@ test('a registered passkey signs in', async ({ page, signInTrader }) => {
   await expect(getVisibleText(page, email)).toBeVisible();
 });
 
-test('a submitted verification shows its approval without a refresh', async ({ page, server, signInTrader }) => {
+test('a submitted verification shows its approval without a refresh', async ({
+  page,
+  server,
+  signInTrader,
+}) => {
   const { email } = await signInTrader({ kycStatus: 'none' });
   await openProfile(page);
   await clickButton(page, /Not verified/);

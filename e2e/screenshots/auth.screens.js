@@ -62,7 +62,9 @@ test('lock and PIN reset', async ({ page, server, signInTrader }) => {
 
 test('locked PIN', async ({ page, signInTrader }) => {
   const trader = await signInTrader();
-  await Promise.allSettled(Array.from({ length: 5 }, () => trader.api.post('/auth/pin/verify', { pin: OTHER_PIN })));
+  await Promise.allSettled(
+    Array.from({ length: 5 }, () => trader.api.post('/auth/pin/verify', { pin: OTHER_PIN })),
+  );
   await captureWhenVisible(page, 'Your PIN is locked', 'pin-locked');
 });
 

@@ -1,7 +1,12 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { enterPin } from '../support/enterPin.js';
 import { expect, getVisibleText, openTab, test, TEST_PIN } from '../support/fixtures.js';
-import { addVirtualAuthenticator, clickButton, fillVerificationForm, openProfile } from '../support/profile.js';
+import {
+  addVirtualAuthenticator,
+  clickButton,
+  fillVerificationForm,
+  openProfile,
+} from '../support/profile.js';
 
 async function captureWhenVisible(page, text, name) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
@@ -96,8 +101,18 @@ test('restrictions', async ({ page, server, signInTrader }) => {
 });
 
 test('deletion', async ({ page, signInTrader }) => {
-  const trader = await signInTrader({ email: 'leaving@example.com', balances: { USDT: '6379.5', BTC: '0.08243', ADA: '120', DOGE: '0.4' } });
-  await trader.api.post('/orders', { clientOrderId: crypto.randomUUID(), symbol: 'ETHUSDT', side: 'buy', type: 'market', qty: '1', leverage: 10 });
+  const trader = await signInTrader({
+    email: 'leaving@example.com',
+    balances: { USDT: '6379.5', BTC: '0.08243', ADA: '120', DOGE: '0.4' },
+  });
+  await trader.api.post('/orders', {
+    clientOrderId: crypto.randomUUID(),
+    symbol: 'ETHUSDT',
+    side: 'buy',
+    type: 'market',
+    qty: '1',
+    leverage: 10,
+  });
   await openProfile(page);
   await clickButton(page, 'Request data deletion');
   await captureWhenVisible(page, 'Delete your account and data?', 'deletion-confirm');

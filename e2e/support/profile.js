@@ -1,7 +1,8 @@
 import { createTestImage } from '../../server/test/support/uploads.js';
 
 /** `name` is the button's whole accessible name, or a regular expression. */
-export const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+export const clickButton = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).click();
 
 /** Opens Profile from the Markets tab. */
 export const openProfile = (page) => clickButton(page, /^Profile/);
@@ -16,7 +17,13 @@ export async function addVirtualAuthenticator(page) {
   const cdpSession = await page.context().newCDPSession(page);
   await cdpSession.send('WebAuthn.enable');
   await cdpSession.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
 }
 

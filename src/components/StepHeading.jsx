@@ -14,7 +14,13 @@ export function StepHeading({ icon, tone, emblem, title, description, children }
       <AppText role="heading" variant={isShortWindow ? 'title' : 'largeTitle'} align="center">
         {title}
       </AppText>
-      <AppText variant="label" weight="regular" color="textMuted" align="center" style={styles.description}>
+      <AppText
+        variant="label"
+        weight="regular"
+        color="textMuted"
+        align="center"
+        style={styles.description}
+      >
         {description}
       </AppText>
       {children}

@@ -8,7 +8,9 @@ const THUMB_TRAVEL = 18;
 function SwitchIndicator({ isOn }) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) }],
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: ANIMATION_DURATION_MS }) },
+    ],
   }));
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>

@@ -34,7 +34,9 @@ function useStageScreens() {
     const signInScreens = listScreens('visitor');
     return {
       stage: 'visitor',
-      screens: hasSkippedWelcome ? [TABS_SCREEN, ...signInScreens] : [...signInScreens, TABS_SCREEN],
+      screens: hasSkippedWelcome
+        ? [TABS_SCREEN, ...signInScreens]
+        : [...signInScreens, TABS_SCREEN],
     };
   }
   const requiredRoute = getRequiredRoute(account);

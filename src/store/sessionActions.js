@@ -5,7 +5,8 @@ import { signedIn, signedOut } from './sessionSlice';
 const REVOCATION_TIMEOUT_MS = 3000;
 
 /** Puts a User that a mutation returned into the cache, so that screens need not wait for a refetch. */
-export const storeAccount = (account) => api.util.upsertQueryEntries([{ endpointName: 'getAccount', arg: undefined, value: account }]);
+export const storeAccount = (account) =>
+  api.util.upsertQueryEntries([{ endpointName: 'getAccount', arg: undefined, value: account }]);
 
 /** Starts the session of a sign-in response. The account is stored first, because it decides the first screen. */
 export const startSession =

@@ -12,7 +12,10 @@ const initialState = {
 
 function isFinalPinRefusal(action) {
   const problem = isRejectedWithValue(action) ? action.payload?.data : undefined;
-  return problem?.code === 'pin_locked' || (problem?.code === 'invalid_pin' && problem.remainingAttempts === 0);
+  return (
+    problem?.code === 'pin_locked' ||
+    (problem?.code === 'invalid_pin' && problem.remainingAttempts === 0)
+  );
 }
 
 function markPinAttemptsExhausted(state) {
@@ -27,7 +30,11 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     signedIn: (state, { payload }) => ({ ...initialState, token: payload.token }),
-    sessionRestored: (state, { payload }) => ({ ...initialState, token: payload.token, isLocked: true }),
+    sessionRestored: (state, { payload }) => ({
+      ...initialState,
+      token: payload.token,
+      isLocked: true,
+    }),
     signedOut: () => initialState,
     unlocked(state) {
       state.isLocked = Boolean(state.arePinAttemptsExhausted);
@@ -54,5 +61,14 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, sessionRestored, signedOut, unlocked, pinAttemptsExhausted, appBackgrounded, appForegrounded } = sessionSlice.actions;
-export const { selectToken, selectIsSignedIn, selectIsLocked, selectArePinAttemptsExhausted } = sessionSlice.selectors;
+export const {
+  signedIn,
+  sessionRestored,
+  signedOut,
+  unlocked,
+  pinAttemptsExhausted,
+  appBackgrounded,
+  appForegrounded,
+} = sessionSlice.actions;
+export const { selectToken, selectIsSignedIn, selectIsLocked, selectArePinAttemptsExhausted } =
+  sessionSlice.selectors;

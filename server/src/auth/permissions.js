@@ -2,7 +2,11 @@ import { ApiError } from '../http/ApiError.js';
 
 export function assertNotFrozen(session) {
   if (session.frozenAt) {
-    throw new ApiError(403, 'account_frozen', `The account is frozen since frozenAt=${session.frozenAt}`);
+    throw new ApiError(
+      403,
+      'account_frozen',
+      `The account is frozen since frozenAt=${session.frozenAt}`,
+    );
   }
 }
 

@@ -1,7 +1,11 @@
 import { Decimal } from '@daric/trading-rules/decimal';
 import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import { listBalances } from '../ledger/ledgerRepository.js';
-import { listOrderBlockers, listPositionBlockers, listTransferBlockers } from './deletionRepository.js';
+import {
+  listOrderBlockers,
+  listPositionBlockers,
+  listTransferBlockers,
+} from './deletionRepository.js';
 
 // In USDT. An asset without a network has no minimum withdrawal to measure dust against.
 const MAX_TRADE_ONLY_DUST_VALUE = '0.01';
@@ -30,9 +34,13 @@ export async function createBalanceResolver(services) {
     const networks = assets.find(({ symbol }) => symbol === asset)?.networks ?? [];
     if (networks.length === 0) {
       const price = pools.find(({ symbol }) => symbol === `${asset}-${QUOTE_ASSET}`)?.price;
-      return price && Decimal(amount).times(price).lt(MAX_TRADE_ONLY_DUST_VALUE) ? 'forfeit' : 'convert';
+      return price && Decimal(amount).times(price).lt(MAX_TRADE_ONLY_DUST_VALUE)
+        ? 'forfeit'
+        : 'convert';
     }
-    const affordableNetworks = networks.filter(({ minWithdraw, withdrawFee }) => Decimal(minWithdraw).plus(withdrawFee).lte(amount));
+    const affordableNetworks = networks.filter(({ minWithdraw, withdrawFee }) =>
+      Decimal(minWithdraw).plus(withdrawFee).lte(amount),
+    );
     if (affordableNetworks.some(({ withdrawEnabled }) => withdrawEnabled)) {
       return 'withdraw';
     }

@@ -29,16 +29,24 @@ export function listTransferBlockers(db, userId) {
 }
 
 export async function updateDeletionRequestedAt(db, userId, requestedAt) {
-  await db.query('UPDATE users SET deletion_requested_at = $2 WHERE id = $1', [userId, requestedAt]);
+  await db.query('UPDATE users SET deletion_requested_at = $2 WHERE id = $1', [
+    userId,
+    requestedAt,
+  ]);
 }
 
 export async function listDueUserIds(db, requestedUntil) {
-  const rows = await queryRows(db, 'SELECT id FROM users WHERE deletion_requested_at <= $1', [requestedUntil]);
+  const rows = await queryRows(db, 'SELECT id FROM users WHERE deletion_requested_at <= $1', [
+    requestedUntil,
+  ]);
   return rows.map((row) => row.id);
 }
 
 /** Deletes the user and, by cascade, their personal data. Returns false if they cancelled meanwhile. */
 export async function deleteDueUser(db, userId, requestedUntil) {
-  const { rowCount } = await db.query('DELETE FROM users WHERE id = $1 AND deletion_requested_at <= $2', [userId, requestedUntil]);
+  const { rowCount } = await db.query(
+    'DELETE FROM users WHERE id = $1 AND deletion_requested_at <= $2',
+    [userId, requestedUntil],
+  );
   return rowCount > 0;
 }

@@ -22,7 +22,9 @@ export function createDeletionService({ pool, clock, messageBus, services }) {
   async function createBlockedError(blockers) {
     const getResolution = await createBalanceResolver(services);
     return new ApiError(409, 'deletion_blocked', `blockerCount=${blockers.length} must be 0`, {
-      blockers: blockers.map((blocker) => (blocker.type === 'balance' ? { ...blocker, resolution: getResolution(blocker) } : blocker)),
+      blockers: blockers.map((blocker) =>
+        blocker.type === 'balance' ? { ...blocker, resolution: getResolution(blocker) } : blocker,
+      ),
     });
   }
 
@@ -30,7 +32,11 @@ export function createDeletionService({ pool, clock, messageBus, services }) {
   async function scheduleDeletion(client, userId) {
     const requestedAt = (await lockUser(client, userId)).deletionRequestedAt ?? clock.now();
     await updateDeletionRequestedAt(client, userId, requestedAt);
-    await services.mail.enqueueMail(client, { userId, template: 'accounts.deletionRequested', values: { purgeAt: getPurgeTime(requestedAt) } });
+    await services.mail.enqueueMail(client, {
+      userId,
+      template: 'accounts.deletionRequested',
+      values: { purgeAt: getPurgeTime(requestedAt) },
+    });
     return deleteUserSessions(client, userId);
   }
 
@@ -49,7 +55,9 @@ export function createDeletionService({ pool, clock, messageBus, services }) {
     async requestDeletion(userId) {
       const { blockers, revokedSessionIds } = await runTransaction(pool, async (client) => {
         const foundBlockers = await lockAndListBlockers(client, userId);
-        return foundBlockers.length > 0 ? { blockers: foundBlockers } : { revokedSessionIds: await scheduleDeletion(client, userId) };
+        return foundBlockers.length > 0
+          ? { blockers: foundBlockers }
+          : { revokedSessionIds: await scheduleDeletion(client, userId) };
       });
       if (blockers) {
         throw await createBlockedError(blockers);
@@ -62,7 +70,10 @@ export function createDeletionService({ pool, clock, messageBus, services }) {
         if ((await lockUser(client, userId)).deletionRequestedAt) {
           await updateDeletionRequestedAt(client, userId, null);
           await resolveAlert(client, { key: getAlertKey(userId), resolvedAt: clock.now() });
-          await services.mail.enqueueMail(client, { userId, template: 'accounts.deletionCancelled' });
+          await services.mail.enqueueMail(client, {
+            userId,
+            template: 'accounts.deletionCancelled',
+          });
         }
       });
       await services.accounts.publishAccountChange(userId);
@@ -72,15 +83,29 @@ export function createDeletionService({ pool, clock, messageBus, services }) {
     async forfeitDust(userId, { asset, amount }) {
       const getResolution = await createBalanceResolver(services);
       if (getResolution({ asset, amount }) !== 'forfeit') {
-        throw new ApiError(422, 'not_dust', `amount=${amount} of asset=${asset} can be withdrawn or converted`);
+        throw new ApiError(
+          422,
+          'not_dust',
+          `amount=${amount} of asset=${asset} can be withdrawn or converted`,
+        );
       }
       const events = await runTransaction(pool, async (client) => {
         const batch = await openLedgerBatch(client, [userId]);
         const { available, locked } = batch.getBalance(userId, asset);
         if (!available.eq(amount) || locked.gt(0)) {
-          throw new ApiError(409, 'balance_changed', `amount=${amount} must equal available=${available}, and locked=${locked} must be 0`);
+          throw new ApiError(
+            409,
+            'balance_changed',
+            `amount=${amount} must equal available=${available}, and locked=${locked} must be 0`,
+          );
         }
-        batch.transferFunds({ fromAccountId: userId, toAccountId: SYSTEM_ACCOUNT_IDS.fees, asset, amount, type: 'forfeit' });
+        batch.transferFunds({
+          fromAccountId: userId,
+          toAccountId: SYSTEM_ACCOUNT_IDS.fees,
+          asset,
+          amount,
+          type: 'forfeit',
+        });
         await saveLedgerBatch(client, batch, clock.now());
         return batch.listBalanceEvents();
       });

@@ -15,7 +15,8 @@ paths:
                   - type: object
                     required: [blockers]
                     properties:
-                      blockers: { type: array, items: { $ref: '#/components/schemas/DeletionBlocker' } }
+                      blockers:
+                        { type: array, items: { $ref: '#/components/schemas/DeletionBlocker' } }
         default: { $ref: '#/components/responses/Problem' }
     delete:
       operationId: cancelDeletion
@@ -55,4 +56,9 @@ components:
         symbol: { $ref: '#/components/schemas/MarketSymbol' }
         side: { type: string, enum: [long, short] }
         id: { type: string, description: The id of the position or transfer. }
-        resolution: { type: string, enum: [withdraw, convert, forfeit], description: How a balance can be cleared. }
+        resolution:
+          {
+            type: string,
+            enum: [withdraw, convert, forfeit],
+            description: How a balance can be cleared.,
+          }

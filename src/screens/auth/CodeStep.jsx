@@ -55,13 +55,25 @@ function useCodeEntry({ initialResendAtMs, onSubmit, onResend }) {
 /** Asks for the code sent to `email`. `onSubmit(code)` and `onResend()` resolve with a mutation result. */
 export function CodeStep({ email, ...entryOptions }) {
   const { t } = useTranslation();
-  const { code, error, resendAtMs, isBusy, changeCode, submitCode, resendCode } = useCodeEntry(entryOptions);
+  const { code, error, resendAtMs, isBusy, changeCode, submitCode, resendCode } =
+    useCodeEntry(entryOptions);
   const isComplete = code.length === CODE_LENGTH;
   return (
     <ScrollBody
-      footer={<Button label={t('common.continue')} isDisabled={!isComplete} isBusy={isComplete && isBusy} onPress={() => submitCode(code)} />}
+      footer={
+        <Button
+          label={t('common.continue')}
+          isDisabled={!isComplete}
+          isBusy={isComplete && isBusy}
+          onPress={() => submitCode(code)}
+        />
+      }
     >
-      <StepHeading icon={Mail} title={t('auth.code.title')} description={t('auth.code.description')}>
+      <StepHeading
+        icon={Mail}
+        title={t('auth.code.title')}
+        description={t('auth.code.description')}
+      >
         <AppText variant="label" align="center">
           {email}
         </AppText>

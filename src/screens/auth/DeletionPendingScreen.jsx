@@ -34,8 +34,16 @@ export function DeletionPendingScreen() {
         footer={
           <>
             <ErrorText message={error && getErrorMessage(t, error)} align="center" />
-            <OnlineButton label={t('auth.deletionPending.cancel')} isBusy={isLoading} onPress={handleCancel} />
-            <Button variant="secondary" label={t('auth.signOut.action')} onPress={() => dispatch(signOut())} />
+            <OnlineButton
+              label={t('auth.deletionPending.cancel')}
+              isBusy={isLoading}
+              onPress={handleCancel}
+            />
+            <Button
+              variant="secondary"
+              label={t('auth.signOut.action')}
+              onPress={() => dispatch(signOut())}
+            />
           </>
         }
       >

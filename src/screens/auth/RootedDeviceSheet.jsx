@@ -31,7 +31,13 @@ export function RootedDeviceSheet() {
       footer={
         <>
           <Button label={t('auth.rooted.acknowledge')} onPress={closeSheet} />
-          {canOpenSupport && <Button variant="secondary" label={t('auth.rooted.contactSupport')} onPress={openSupport} />}
+          {canOpenSupport && (
+            <Button
+              variant="secondary"
+              label={t('auth.rooted.contactSupport')}
+              onPress={openSupport}
+            />
+          )}
         </>
       }
     >

@@ -9,5 +9,7 @@ export function getResendTime({ error }) {
   if (!error) {
     return Date.now() + CODE_RESEND_DELAY_MS;
   }
-  return getErrorCode(error) === 'code_resend_too_soon' ? Date.now() + error.data.retryAfterSeconds * 1000 : null;
+  return getErrorCode(error) === 'code_resend_too_soon'
+    ? Date.now() + error.data.retryAfterSeconds * 1000
+    : null;
 }

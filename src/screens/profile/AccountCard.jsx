@@ -3,7 +3,15 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Badge, Card, Icon, QueryContent, Skeleton, SkeletonBlock } from '../../components';
+import {
+  AppText,
+  Badge,
+  Card,
+  Icon,
+  QueryContent,
+  Skeleton,
+  SkeletonBlock,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { ROUTES } from '../../navigation/routeNames';
 import { createStylesHook, RADII } from '../../theme';
@@ -32,7 +40,11 @@ export function AccountCard() {
             <AppText variant="headline" numberOfLines={1} ellipsizeMode="middle">
               {email}
             </AppText>
-            <Badge {...KYC_STATUS_STYLES[kycStatus]} label={t(`profile.verification.status.${kycStatus}.badge`)} style={styles.badge} />
+            <Badge
+              {...KYC_STATUS_STYLES[kycStatus]}
+              label={t(`profile.verification.status.${kycStatus}.badge`)}
+              style={styles.badge}
+            />
           </View>
           <Icon icon={ChevronRight} size={18} color="textMuted" />
         </Card>
@@ -43,7 +55,14 @@ export function AccountCard() {
 
 const useStyles = createStylesHook((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  avatar: { width: 52, height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round, backgroundColor: colors.background },
+  avatar: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+    backgroundColor: colors.background,
+  },
   texts: { flex: 1, gap: 4 },
   badge: { alignSelf: 'flex-start' },
 }));

@@ -30,7 +30,12 @@ export function AccountNotices() {
         </Callout>
       )}
       {account?.withdrawalHoldUntil && (
-        <Callout icon={Clock} message={t('profile.notices.withdrawalHold', { time: formatDateTime(account.withdrawalHoldUntil) })} />
+        <Callout
+          icon={Clock}
+          message={t('profile.notices.withdrawalHold', {
+            time: formatDateTime(account.withdrawalHoldUntil),
+          })}
+        />
       )}
     </>
   );

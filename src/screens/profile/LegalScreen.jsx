@@ -13,7 +13,10 @@ export function LegalScreen() {
   const { t } = useTranslation();
   const { deviceInfo } = useServices();
   const [documentName, setDocumentName] = useState('terms');
-  const tabOptions = Object.keys(CLAUSES_BY_DOCUMENT).map((value) => ({ value, label: t(`profile.legal.documents.${value}`) }));
+  const tabOptions = Object.keys(CLAUSES_BY_DOCUMENT).map((value) => ({
+    value,
+    label: t(`profile.legal.documents.${value}`),
+  }));
   return (
     <Screen>
       <ScreenHeader title={t('profile.legal.title')} />

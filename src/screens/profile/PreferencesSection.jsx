@@ -38,7 +38,14 @@ export function PreferencesSection() {
 
   return (
     <Section title={t('profile.sections.preferences')}>
-      <PickerRow icon={Languages} label={t('profile.language.title')} valueLabel={LANGUAGES[i18n.language].name} options={languageOptions} value={language} onChange={setLanguage} />
+      <PickerRow
+        icon={Languages}
+        label={t('profile.language.title')}
+        valueLabel={LANGUAGES[i18n.language].name}
+        options={languageOptions}
+        value={language}
+        onChange={setLanguage}
+      />
       <PickerRow
         icon={SunMoon}
         label={t('profile.appearance.title')}

@@ -5,7 +5,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, ListRow, Screen, ScreenHeader, ScrollBody, SupportButton } from '../../components';
+import {
+  Badge,
+  Button,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  SupportButton,
+} from '../../components';
 import { useUnreadReplyCount } from '../../hooks/useUnreadReplyCount';
 import { ROUTES } from '../../navigation/routeNames';
 import { SignOutSheet } from '../auth/SignOutSheet';
@@ -26,11 +34,23 @@ function AccountSection() {
       <ListRow
         icon={Headset}
         label={t('common.support')}
-        accessory={unreadCount > 0 && <Badge tone="accent" label={t('profile.unreadReplies', { unreadCount })} />}
+        accessory={
+          unreadCount > 0 && (
+            <Badge tone="accent" label={t('profile.unreadReplies', { unreadCount })} />
+          )
+        }
         onPress={() => navigation.navigate(ROUTES.support)}
       />
-      <ListRow icon={FileText} label={t('profile.legal.title')} onPress={() => navigation.navigate(ROUTES.legal)} />
-      <ListRow icon={Trash} label={t('profile.deletion.request')} onPress={() => setIsDeletionOpen(true)} />
+      <ListRow
+        icon={FileText}
+        label={t('profile.legal.title')}
+        onPress={() => navigation.navigate(ROUTES.legal)}
+      />
+      <ListRow
+        icon={Trash}
+        label={t('profile.deletion.request')}
+        onPress={() => setIsDeletionOpen(true)}
+      />
       {isDeletionOpen && <DeletionSheet onClose={() => setIsDeletionOpen(false)} />}
     </Section>
   );
@@ -48,7 +68,12 @@ export function ProfileScreen() {
         <SecuritySection />
         <PreferencesSection />
         <AccountSection />
-        <Button variant="secondary" label={t('auth.signOut.action')} style={styles.signOutButton} onPress={() => setIsSignOutOpen(true)} />
+        <Button
+          variant="secondary"
+          label={t('auth.signOut.action')}
+          style={styles.signOutButton}
+          onPress={() => setIsSignOutOpen(true)}
+        />
       </ScrollBody>
       <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </Screen>

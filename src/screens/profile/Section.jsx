@@ -5,7 +5,13 @@ import { AppText } from '../../components';
 export function Section({ title, children }) {
   return (
     <View>
-      <AppText role="heading" variant="caption" weight="semibold" color="textMuted" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="caption"
+        weight="semibold"
+        color="textMuted"
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

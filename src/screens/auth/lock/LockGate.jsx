@@ -10,7 +10,11 @@ export function LockGate({ children }) {
   const isLocked = useSelector(selectIsLocked);
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isLocked} collapsable={false} style={[styles.fill, isLocked && styles.concealed]}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.fill, isLocked && styles.concealed]}
+      >
         {children}
       </View>
       {isLocked && (
@@ -23,4 +27,7 @@ export function LockGate({ children }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, concealed: { opacity: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  concealed: { opacity: 0, pointerEvents: 'none' },
+});

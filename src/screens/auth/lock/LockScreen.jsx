@@ -33,7 +33,9 @@ export function LockScreen() {
   useEffect(() => Keyboard.dismiss(), []);
 
   if (isResettingPin) {
-    return <ResetPinFlow onBack={() => setIsResettingPin(false)} onDone={() => dispatch(unlocked())} />;
+    return (
+      <ResetPinFlow onBack={() => setIsResettingPin(false)} onDone={() => dispatch(unlocked())} />
+    );
   }
 
   const biometricKey = {
@@ -44,7 +46,12 @@ export function LockScreen() {
   return (
     <Screen>
       <View style={styles.header}>
-        <TextButton variant="body" color="textMuted" label={t('auth.signOut.action')} onPress={() => dispatch(signOut())} />
+        <TextButton
+          variant="body"
+          color="textMuted"
+          label={t('auth.signOut.action')}
+          onPress={() => dispatch(signOut())}
+        />
       </View>
       <PinStep
         emblem={<Logo size={64} />}
@@ -60,5 +67,10 @@ export function LockScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', justifyContent: 'center', minHeight: HEIGHTS.header, paddingHorizontal: GUTTER },
+  header: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: HEIGHTS.header,
+    paddingHorizontal: GUTTER,
+  },
 });

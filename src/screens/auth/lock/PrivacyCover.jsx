@@ -13,7 +13,9 @@ export function PrivacyCover() {
   const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => setIsActive(appState === 'active'));
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setIsActive(appState === 'active'),
+    );
     return () => subscription.remove();
   }, []);
 

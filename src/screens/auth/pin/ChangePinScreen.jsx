@@ -27,7 +27,10 @@ export function ChangePinScreen() {
     <Screen>
       <ScreenHeader title={t('auth.pinChange.header')} />
       {currentPin ? (
-        <ReplacePinSteps onSave={(pin) => dispatch(setPin({ pin, currentPin }))} onDone={() => navigation.goBack()} />
+        <ReplacePinSteps
+          onSave={(pin) => dispatch(setPin({ pin, currentPin }))}
+          onDone={() => navigation.goBack()}
+        />
       ) : (
         <PinStep
           title={t('auth.pinChange.title')}

@@ -12,7 +12,14 @@ export function PinStep({ emblem, title, description, onForgotPin, ...padProps }
     <ScrollBody bounces={false}>
       <StepHeading icon={LockKeyhole} emblem={emblem} title={title} description={description} />
       <PinPad {...padProps} />
-      {onForgotPin && <TextButton variant="body" label={t('auth.pin.forgot')} style={styles.forgotButton} onPress={onForgotPin} />}
+      {onForgotPin && (
+        <TextButton
+          variant="body"
+          label={t('auth.pin.forgot')}
+          style={styles.forgotButton}
+          onPress={onForgotPin}
+        />
+      )}
     </ScrollBody>
   );
 }

@@ -16,5 +16,9 @@ export function ReplacePinSteps({ onSave, onDone }) {
       return result;
     },
   });
-  return savedAccount ? <PinChangedStep holdUntil={savedAccount.withdrawalHoldUntil} onDone={onDone} /> : <PinStep {...stepProps} />;
+  return savedAccount ? (
+    <PinChangedStep holdUntil={savedAccount.withdrawalHoldUntil} onDone={onDone} />
+  ) : (
+    <PinStep {...stepProps} />
+  );
 }

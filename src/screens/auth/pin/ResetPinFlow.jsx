@@ -6,8 +6,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { getErrorCode, getErrorMessage, useSendPinResetCodeMutation, useVerifyPinResetCodeMutation } from '../../../api';
-import { Card, ErrorText, ListRow, OnlineButton, Screen, ScreenHeader, ScrollBody } from '../../../components';
+import {
+  getErrorCode,
+  getErrorMessage,
+  useSendPinResetCodeMutation,
+  useVerifyPinResetCodeMutation,
+} from '../../../api';
+import {
+  Card,
+  ErrorText,
+  ListRow,
+  OnlineButton,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '../../../components';
 import { StepHeading } from '../../../components/StepHeading';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../services/ServicesContext';
@@ -25,7 +38,11 @@ function IntroStep({ isPinLocked, onCodeSent }) {
       footer={
         <>
           <ErrorText message={error && getErrorMessage(t, error)} align="center" />
-          <OnlineButton label={t('auth.pinReset.sendCode')} isBusy={isLoading} onPress={handleSend} />
+          <OnlineButton
+            label={t('auth.pinReset.sendCode')}
+            isBusy={isLoading}
+            onPress={handleSend}
+          />
         </>
       }
     >
@@ -33,7 +50,9 @@ function IntroStep({ isPinLocked, onCodeSent }) {
         icon={LockKeyhole}
         tone={isPinLocked ? 'sell' : 'accent'}
         title={isPinLocked ? t('auth.pinReset.lockedTitle') : t('auth.pinReset.title')}
-        description={isPinLocked ? t('auth.pinReset.lockedDescription') : t('auth.pinReset.description')}
+        description={
+          isPinLocked ? t('auth.pinReset.lockedDescription') : t('auth.pinReset.description')
+        }
       />
       <Card style={styles.effects}>
         <ListRow icon={Clock} label={t('auth.pinReset.holdEffect')} />
@@ -74,7 +93,14 @@ function ResetSteps({ onDone }) {
     return <ReplacePinSteps onSave={savePin} onDone={onDone} />;
   }
   if (resendAtMs) {
-    return <CodeStep email={account?.email} initialResendAtMs={resendAtMs} onSubmit={checkCode} onResend={sendCode} />;
+    return (
+      <CodeStep
+        email={account?.email}
+        initialResendAtMs={resendAtMs}
+        onSubmit={checkCode}
+        onResend={sendCode}
+      />
+    );
   }
   return <IntroStep isPinLocked={account?.isPinLocked} onCodeSent={setResendAtMs} />;
 }

@@ -17,6 +17,7 @@ const sendNewPin =
   };
 
 /** Sets the first PIN, or changes it given `currentPin`. */
-export const setPin = ({ pin, currentPin }) => sendNewPin(api.endpoints.setPin, { pin, currentPin });
+export const setPin = ({ pin, currentPin }) =>
+  sendNewPin(api.endpoints.setPin, { pin, currentPin });
 
 export const resetPin = ({ pin, code }) => sendNewPin(api.endpoints.resetPin, { pin, code });

@@ -9,11 +9,14 @@ import { KEYCHAIN_KEYS } from '../../../services/keychainKeys';
 const ITERATION_COUNT = 1000;
 const SALT_BYTES = 16;
 
-const derivePinHash = async (pin, salt) => bytesToHex(await pbkdf2Async(sha256, pin, salt, { c: ITERATION_COUNT }));
+const derivePinHash = async (pin, salt) =>
+  bytesToHex(await pbkdf2Async(sha256, pin, salt, { c: ITERATION_COUNT }));
 
-export const clearPinFailures = (secureStorage) => secureStorage.removeItem(KEYCHAIN_KEYS.pinFailureCount);
+export const clearPinFailures = (secureStorage) =>
+  secureStorage.removeItem(KEYCHAIN_KEYS.pinFailureCount);
 
-export const deletePinVerifier = (secureStorage) => secureStorage.removeItem(KEYCHAIN_KEYS.pinVerifier);
+export const deletePinVerifier = (secureStorage) =>
+  secureStorage.removeItem(KEYCHAIN_KEYS.pinVerifier);
 
 /** Stores a salted hash of a PIN that the server has accepted, so that the app unlocks offline. */
 export async function savePinVerifier(secureStorage, pin) {
@@ -33,7 +36,9 @@ export async function checkPinOnDevice(secureStorage, pin) {
   // Counted before the comparison, so that closing the app cannot undo a failure.
   await secureStorage.setItem(KEYCHAIN_KEYS.pinFailureCount, String(attemptNumber));
 
-  const isMatch = attemptNumber <= MAX_PIN_FAILURES && (await derivePinHash(pin, verifier.salt)) === verifier.hash;
+  const isMatch =
+    attemptNumber <= MAX_PIN_FAILURES &&
+    (await derivePinHash(pin, verifier.salt)) === verifier.hash;
   if (isMatch) {
     await clearPinFailures(secureStorage);
   }

@@ -34,7 +34,9 @@ export function useNewPinEntry({ title, onConfirm }) {
     restartEntry,
     stepProps: {
       title: isConfirming ? t('auth.pin.confirmTitle') : title,
-      description: isConfirming ? t('auth.pin.confirmDescription') : t('auth.pin.createDescription'),
+      description: isConfirming
+        ? t('auth.pin.confirmDescription')
+        : t('auth.pin.createDescription'),
       error,
       onSubmit: submitPin,
     },

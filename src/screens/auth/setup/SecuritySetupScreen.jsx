@@ -17,9 +17,17 @@ function StepProgress({ step }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={t('auth.setup.step', { step, total: STEP_NUMBERS.length })} style={styles.progress}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('auth.setup.step', { step, total: STEP_NUMBERS.length })}
+      style={styles.progress}
+    >
       {STEP_NUMBERS.map((stepNumber) => (
-        <View key={stepNumber} style={[styles.segment, stepNumber <= step && styles.reachedSegment]} />
+        <View
+          key={stepNumber}
+          style={[styles.segment, stepNumber <= step && styles.reachedSegment]}
+        />
       ))}
     </View>
   );
@@ -41,7 +49,10 @@ export function SecuritySetupScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('auth.setup.header')} onBack={() => (isConfirming ? restartEntry() : setIsSignOutOpen(true))} />
+      <ScreenHeader
+        title={t('auth.setup.header')}
+        onBack={() => (isConfirming ? restartEntry() : setIsSignOutOpen(true))}
+      />
       <StepProgress step={hasPin ? 2 : 1} />
       {hasPin ? <TermsStep pin={chosenPin} /> : <PinStep {...stepProps} />}
       <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />

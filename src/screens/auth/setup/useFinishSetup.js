@@ -27,5 +27,12 @@ export function useFinishSetup({ pin }) {
     }
   }
 
-  return { canEnableBiometrics, sensorName, sensorIcon, finishSetup, isBusy, error: error && getErrorMessage(t, error) };
+  return {
+    canEnableBiometrics,
+    sensorName,
+    sensorIcon,
+    finishSetup,
+    isBusy,
+    error: error && getErrorMessage(t, error),
+  };
 }

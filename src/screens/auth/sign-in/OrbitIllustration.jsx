@@ -40,7 +40,10 @@ function Orbits({ size }) {
 function OrbitingCoin({ coin: { asset, size, radius, degrees }, scale }) {
   const styles = useStyles();
   const radians = (degrees * Math.PI) / 180;
-  const transform = [{ translateX: Math.cos(radians) * radius * scale }, { translateY: Math.sin(radians) * radius * scale }];
+  const transform = [
+    { translateX: Math.cos(radians) * radius * scale },
+    { translateY: Math.sin(radians) * radius * scale },
+  ];
   return (
     <View style={[styles.layer, styles.coin, { transform }]}>
       <CoinIcon asset={asset} size={Math.round(size * scale)} />
@@ -52,7 +55,8 @@ function OrbitingCoin({ coin: { asset, size, radius, degrees }, scale }) {
 export function OrbitIllustration() {
   const styles = useStyles();
   const [scale, setScale] = useState(0);
-  const handleLayout = ({ nativeEvent: { layout } }) => setScale(Math.min(1, layout.height / DRAWING_SIZE));
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setScale(Math.min(1, layout.height / DRAWING_SIZE));
   return (
     <View aria-hidden style={styles.frame} onLayout={handleLayout}>
       {scale > 0 && (

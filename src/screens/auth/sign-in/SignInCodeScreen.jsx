@@ -8,7 +8,10 @@ import { startSession } from '../../../store/sessionActions';
 import { CodeStep } from '../CodeStep';
 
 export function SignInCodeScreen() {
-  const { t, i18n: { language } } = useTranslation();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const { email, resendAtMs } = useRoute().params;
   const { deviceInfo } = useServices();
   const dispatch = useDispatch();
@@ -27,7 +30,12 @@ export function SignInCodeScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('common.signIn')} />
-      <CodeStep email={email} initialResendAtMs={resendAtMs} onSubmit={signInWithCode} onResend={() => sendSignInCode({ body: { email, language } })} />
+      <CodeStep
+        email={email}
+        initialResendAtMs={resendAtMs}
+        onSubmit={signInWithCode}
+        onResend={() => sendSignInCode({ body: { email, language } })}
+      />
     </Screen>
   );
 }

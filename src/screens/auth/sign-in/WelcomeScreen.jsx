@@ -4,7 +4,18 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../../../app.json';
-import { AppText, BackButton, Button, Divider, ErrorText, Logo, Screen, ScrollBody, TextButton, TextField } from '../../../components';
+import {
+  AppText,
+  BackButton,
+  Button,
+  Divider,
+  ErrorText,
+  Logo,
+  Screen,
+  ScrollBody,
+  TextButton,
+  TextField,
+} from '../../../components';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { usePreference } from '../../../hooks/usePreference';
 import { ROUTES, TABS } from '../../../navigation/routeNames';
@@ -76,7 +87,13 @@ function PasskeyOption() {
         </AppText>
         <Divider style={styles.expanded} />
       </View>
-      <Button variant="secondary" icon={KeyRound} label={t('auth.welcome.passkey')} isBusy={isBusy} onPress={signIn} />
+      <Button
+        variant="secondary"
+        icon={KeyRound}
+        label={t('auth.welcome.passkey')}
+        isBusy={isBusy}
+        onPress={signIn}
+      />
       <ErrorText message={error} align="center" />
     </>
   );
@@ -111,7 +128,13 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: HEIGHTS.header, paddingHorizontal: GUTTER },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: HEIGHTS.header,
+    paddingHorizontal: GUTTER,
+  },
   headerWithBackButton: { gap: 0, paddingLeft: 5 },
   expanded: { flex: 1 },
   pitch: { gap: 10 },

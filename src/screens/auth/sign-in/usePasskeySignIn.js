@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { getErrorMessage, useAssertPasskeyMutation, useCreatePasskeyAssertionOptionsMutation } from '../../../api';
+import {
+  getErrorMessage,
+  useAssertPasskeyMutation,
+  useCreatePasskeyAssertionOptionsMutation,
+} from '../../../api';
 import { useServices } from '../../../services/ServicesContext';
 import { startSession } from '../../../store/sessionActions';
 

@@ -20,7 +20,11 @@ function useOpenBlocker() {
   const openersByActionName = {
     withdraw: ({ asset }) => navigation.navigate(ROUTES.withdraw, { asset }),
     convert: ({ asset }) =>
-      navigateToTab(navigation, TABS.trade, { mode: 'convert', fromAsset: asset, toAsset: asset === QUOTE_ASSET ? 'BTC' : QUOTE_ASSET }),
+      navigateToTab(navigation, TABS.trade, {
+        mode: 'convert',
+        fromAsset: asset,
+        toAsset: asset === QUOTE_ASSET ? 'BTC' : QUOTE_ASSET,
+      }),
     order: () => navigateToTab(navigation, TABS.orders, { section: 'open' }),
     transfer: ({ id }) => navigation.navigate(ROUTES.transferDetail, { transferId: id }),
     position({ symbol }) {
@@ -48,8 +52,18 @@ function BlockerRow({ blocker, onAction }) {
     <ListRow
       leading={<CoinIcon asset={asset} />}
       label={getSubject()}
-      description={blocker.resolution === 'forfeit' ? t('profile.deletion.dust') : t(`profile.deletion.blockerTypes.${type}`)}
-      accessory={<TextButton label={action} aria-label={t('profile.deletion.actionLabel', { action, subject: getSubject() })} onPress={onAction} />}
+      description={
+        blocker.resolution === 'forfeit'
+          ? t('profile.deletion.dust')
+          : t(`profile.deletion.blockerTypes.${type}`)
+      }
+      accessory={
+        <TextButton
+          label={action}
+          aria-label={t('profile.deletion.actionLabel', { action, subject: getSubject() })}
+          onPress={onAction}
+        />
+      }
     />
   );
 }
@@ -70,7 +84,11 @@ export function BlockerList({ blockers, onForfeit, onLeave }) {
   return (
     <Card style={styles.card}>
       {blockers.map((blocker) => (
-        <BlockerRow key={`${blocker.type}:${blocker.id ?? blocker.symbol ?? blocker.asset}`} blocker={blocker} onAction={() => handleAction(blocker)} />
+        <BlockerRow
+          key={`${blocker.type}:${blocker.id ?? blocker.symbol ?? blocker.asset}`}
+          blocker={blocker}
+          onAction={() => handleAction(blocker)}
+        />
       ))}
     </Card>
   );

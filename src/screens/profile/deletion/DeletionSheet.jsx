@@ -10,7 +10,12 @@ function ConfirmFooter({ label, request, onConfirm, onCancel }) {
     <>
       <ErrorText message={request.errorMessage} align="center" />
       <OnlineButton variant="sell" label={label} isBusy={request.isBusy} onPress={onConfirm} />
-      <Button variant="secondary" label={t('common.cancel')} isDisabled={request.isBusy} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        isDisabled={request.isBusy}
+        onPress={onCancel}
+      />
     </>
   );
 }
@@ -25,9 +30,18 @@ export function DeletionSheet({ onClose }) {
   function getStep() {
     if (dustBlocker) {
       return {
-        title: t('profile.deletion.forfeit.title', { amount: formatAmount(dustBlocker.amount, dustBlocker.asset) }),
+        title: t('profile.deletion.forfeit.title', {
+          amount: formatAmount(dustBlocker.amount, dustBlocker.asset),
+        }),
         description: t('profile.deletion.forfeit.description'),
-        footer: <ConfirmFooter label={t('profile.deletion.forfeit.confirm')} request={request} onConfirm={request.forfeitDust} onCancel={() => selectDustBlocker(null)} />,
+        footer: (
+          <ConfirmFooter
+            label={t('profile.deletion.forfeit.confirm')}
+            request={request}
+            onConfirm={request.forfeitDust}
+            onCancel={() => selectDustBlocker(null)}
+          />
+        ),
       };
     }
     if (blockers.length > 0) {
@@ -41,13 +55,26 @@ export function DeletionSheet({ onClose }) {
     return {
       title: t('profile.deletion.title'),
       description: t('profile.deletion.description'),
-      footer: <ConfirmFooter label={t('profile.deletion.confirm')} request={request} onConfirm={request.requestDeletion} onCancel={onClose} />,
+      footer: (
+        <ConfirmFooter
+          label={t('profile.deletion.confirm')}
+          request={request}
+          onConfirm={request.requestDeletion}
+          onCancel={onClose}
+        />
+      ),
     };
   }
 
   const { title, description, body, footer } = getStep();
   return (
-    <BottomSheet isOpen title={title} footer={footer} isDismissible={!request.isBusy} onClose={onClose}>
+    <BottomSheet
+      isOpen
+      title={title}
+      footer={footer}
+      isDismissible={!request.isBusy}
+      onClose={onClose}
+    >
       <AppText color="textMuted">{description}</AppText>
       {body}
     </BottomSheet>

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { getErrorCode, getErrorMessage, useForfeitDustMutation, useRequestDeletionMutation } from '../../../api';
+import {
+  getErrorCode,
+  getErrorMessage,
+  useForfeitDustMutation,
+  useRequestDeletionMutation,
+} from '../../../api';
 import { useServices } from '../../../services/ServicesContext';
 import { signedOut } from '../../../store/sessionSlice';
 
@@ -35,7 +40,9 @@ export function useDeletionRequest() {
   }
 
   async function forfeitDust() {
-    const { error } = await sendForfeit({ body: { asset: dustBlocker.asset, amount: dustBlocker.amount } });
+    const { error } = await sendForfeit({
+      body: { asset: dustBlocker.asset, amount: dustBlocker.amount },
+    });
     if (error) {
       setErrorMessage(getErrorMessage(t, error));
     } else {
@@ -46,5 +53,13 @@ export function useDeletionRequest() {
   }
 
   const isBusy = deletion.isLoading || forfeit.isLoading;
-  return { blockers, dustBlocker, isBusy, errorMessage, requestDeletion, selectDustBlocker, forfeitDust };
+  return {
+    blockers,
+    dustBlocker,
+    isBusy,
+    errorMessage,
+    requestDeletion,
+    selectDustBlocker,
+    forfeitDust,
+  };
 }

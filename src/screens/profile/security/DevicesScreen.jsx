@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeleteDeviceMutation, useListDevicesQuery } from '../../../api';
-import { Badge, Callout, IconCircle, ListRow, QueryContent, Screen, ScreenHeader, ScrollBody, TextButton } from '../../../components';
+import {
+  Badge,
+  Callout,
+  IconCircle,
+  ListRow,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  TextButton,
+} from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { RemovalSheet } from './RemovalSheet';
@@ -29,7 +39,14 @@ function DeviceRow({ device, onSignOut }) {
       leading={<IconCircle icon={Smartphone} size={40} tone="neutral" />}
       label={name}
       description={t('profile.devices.lastActive', { time: formatDateTime(device.lastActiveAt) })}
-      accessory={<TextButton color="sell" label={t('auth.signOut.action')} aria-label={t('profile.devices.signOutLabel', { name })} onPress={onSignOut} />}
+      accessory={
+        <TextButton
+          color="sell"
+          label={t('auth.signOut.action')}
+          aria-label={t('profile.devices.signOutLabel', { name })}
+          onPress={onSignOut}
+        />
+      }
     />
   );
 }
@@ -48,7 +65,11 @@ export function DevicesScreen() {
           <ScrollBody refreshControl={refreshControl}>
             <View>
               {items.map((device) => (
-                <DeviceRow key={device.id} device={device} onSignOut={() => setSelectedDevice(device)} />
+                <DeviceRow
+                  key={device.id}
+                  device={device}
+                  onSignOut={() => setSelectedDevice(device)}
+                />
               ))}
             </View>
             <Callout tone="neutral" message={t('profile.devices.hint')} />

@@ -4,7 +4,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeletePasskeyMutation, useListPasskeysQuery } from '../../../api';
-import { Callout, EmptyState, IconCircle, ListRow, OnlineButton, QueryContent, Screen, ScreenHeader, ScrollBody, TextButton } from '../../../components';
+import {
+  Callout,
+  EmptyState,
+  IconCircle,
+  ListRow,
+  OnlineButton,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  TextButton,
+} from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useServices } from '../../../services/ServicesContext';
@@ -21,9 +32,18 @@ function PasskeyRow({ passkey: { deviceName, createdAt, lastUsedAt }, onRemove }
       leading={<IconCircle icon={KeyRound} size={40} />}
       label={name}
       description={
-        lastUsedAt ? t('profile.passkeys.lastUsed', { time: formatDateTime(lastUsedAt) }) : t('profile.passkeys.addedAt', { time: formatDateTime(createdAt) })
+        lastUsedAt
+          ? t('profile.passkeys.lastUsed', { time: formatDateTime(lastUsedAt) })
+          : t('profile.passkeys.addedAt', { time: formatDateTime(createdAt) })
       }
-      accessory={<TextButton color="sell" label={t('profile.passkeys.remove')} aria-label={t('profile.passkeys.removeLabel', { name })} onPress={onRemove} />}
+      accessory={
+        <TextButton
+          color="sell"
+          label={t('profile.passkeys.remove')}
+          aria-label={t('profile.passkeys.removeLabel', { name })}
+          onPress={onRemove}
+        />
+      }
     />
   );
 }
@@ -31,7 +51,13 @@ function PasskeyRow({ passkey: { deviceName, createdAt, lastUsedAt }, onRemove }
 function PasskeyList({ passkeys, onRemove }) {
   const { t } = useTranslation();
   if (passkeys.length === 0) {
-    return <EmptyState icon={KeyRound} title={t('profile.passkeys.emptyTitle')} description={t('profile.passkeys.description')} />;
+    return (
+      <EmptyState
+        icon={KeyRound}
+        title={t('profile.passkeys.emptyTitle')}
+        description={t('profile.passkeys.description')}
+      />
+    );
   }
   return (
     <>
@@ -55,8 +81,17 @@ function AddPasskeyButton() {
   }
   return (
     <>
-      <OnlineButton icon={Plus} label={t('profile.passkeys.add')} onPress={() => setIsPinSheetOpen(true)} />
-      <PinSheet isOpen={isPinSheetOpen} description={t('profile.passkeys.pinReason')} onSubmit={addPasskey} onClose={() => setIsPinSheetOpen(false)} />
+      <OnlineButton
+        icon={Plus}
+        label={t('profile.passkeys.add')}
+        onPress={() => setIsPinSheetOpen(true)}
+      />
+      <PinSheet
+        isOpen={isPinSheetOpen}
+        description={t('profile.passkeys.pinReason')}
+        onSubmit={addPasskey}
+        onClose={() => setIsPinSheetOpen(false)}
+      />
     </>
   );
 }

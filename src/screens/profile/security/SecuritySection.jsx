@@ -18,7 +18,8 @@ function BiometricsRow() {
   const { t } = useTranslation();
   const { toast } = useServices();
   const { account } = useAccount();
-  const { isAvailable, sensorName, sensorIcon, enableBiometrics, disableBiometrics } = useBiometricEnrollment();
+  const { isAvailable, sensorName, sensorIcon, enableBiometrics, disableBiometrics } =
+    useBiometricEnrollment();
   const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
 
   async function handleDisable() {
@@ -58,10 +59,24 @@ export function SecuritySection() {
   const devices = useListDevicesQuery(undefined, queryOptions).currentData?.items;
   return (
     <Section title={t('profile.sections.security')}>
-      <ListRow icon={LockKeyhole} label={t('auth.pinChange.header')} onPress={() => navigation.navigate(ROUTES.changePin)} />
+      <ListRow
+        icon={LockKeyhole}
+        label={t('auth.pinChange.header')}
+        onPress={() => navigation.navigate(ROUTES.changePin)}
+      />
       <BiometricsRow />
-      <ListRow icon={KeyRound} label={t('profile.passkeys.title')} value={passkeys?.length} onPress={() => navigation.navigate(ROUTES.passkeys)} />
-      <ListRow icon={Smartphone} label={t('profile.devices.title')} value={devices?.length} onPress={() => navigation.navigate(ROUTES.devices)} />
+      <ListRow
+        icon={KeyRound}
+        label={t('profile.passkeys.title')}
+        value={passkeys?.length}
+        onPress={() => navigation.navigate(ROUTES.passkeys)}
+      />
+      <ListRow
+        icon={Smartphone}
+        label={t('profile.devices.title')}
+        value={devices?.length}
+        onPress={() => navigation.navigate(ROUTES.devices)}
+      />
     </Section>
   );
 }

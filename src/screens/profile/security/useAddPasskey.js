@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useCreatePasskeyRegistrationOptionsMutation, useRegisterPasskeyMutation } from '../../../api';
+import {
+  useCreatePasskeyRegistrationOptionsMutation,
+  useRegisterPasskeyMutation,
+} from '../../../api';
 import { useServices } from '../../../services/ServicesContext';
 
 /** Returns `addPasskey(pin)`, which resolves with `{ error }`. The error is set if a request failed. */

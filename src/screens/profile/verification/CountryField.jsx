@@ -4,7 +4,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { BottomSheet, EmptyState, Icon, ListRow, SearchField, SelectField } from '../../../components';
+import {
+  BottomSheet,
+  EmptyState,
+  Icon,
+  ListRow,
+  SearchField,
+  SelectField,
+} from '../../../components';
 import { GUTTER } from '../../../theme';
 import { filterBySearchText } from '../../../utils/searchText';
 import { listCountries } from './countries';
@@ -14,16 +21,32 @@ function CountryList({ countries, selectedCode, onSelect }) {
   const [searchText, setSearchText] = useState('');
   return (
     <>
-      <SearchField placeholder={t('profile.verification.form.searchCountries')} onSearch={setSearchText} style={styles.search} />
+      <SearchField
+        placeholder={t('profile.verification.form.searchCountries')}
+        onSearch={setSearchText}
+        style={styles.search}
+      />
       <FlashList
         data={filterBySearchText(countries, searchText, (country) => country.searchTexts)}
         keyExtractor={(country) => country.code}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<EmptyState isCompact icon={SearchX} tone="neutral" title={t('profile.verification.form.noCountries')} />}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            icon={SearchX}
+            tone="neutral"
+            title={t('profile.verification.form.noCountries')}
+          />
+        }
         renderItem={({ item: { code, name } }) => (
-          <ListRow label={name} accessory={code === selectedCode && <Icon icon={Check} color="accentText" />} hasChevron={false} onPress={() => onSelect(code)} />
+          <ListRow
+            label={name}
+            accessory={code === selectedCode && <Icon icon={Check} color="accentText" />}
+            hasChevron={false}
+            onPress={() => onSelect(code)}
+          />
         )}
       />
     </>
@@ -58,4 +81,7 @@ export function CountryField({ value, error, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER, paddingBottom: 8 }, list: { paddingHorizontal: GUTTER } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  list: { paddingHorizontal: GUTTER },
+});

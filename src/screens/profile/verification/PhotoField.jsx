@@ -11,8 +11,18 @@ function PhotoActions({ title, slot }) {
   const buttonProps = { size: 'small', variant: 'secondary' };
   return (
     <View style={styles.actions}>
-      <Button {...buttonProps} label={t('profile.verification.form.takePhoto')} aria-label={t('profile.verification.form.takePhotoOf', { title })} onPress={slot.takePhoto} />
-      <Button {...buttonProps} label={t('profile.verification.form.pickPhoto')} aria-label={t('profile.verification.form.pickPhotoOf', { title })} onPress={slot.pickPhoto} />
+      <Button
+        {...buttonProps}
+        label={t('profile.verification.form.takePhoto')}
+        aria-label={t('profile.verification.form.takePhotoOf', { title })}
+        onPress={slot.takePhoto}
+      />
+      <Button
+        {...buttonProps}
+        label={t('profile.verification.form.pickPhoto')}
+        aria-label={t('profile.verification.form.pickPhotoOf', { title })}
+        onPress={slot.pickPhoto}
+      />
     </View>
   );
 }
@@ -40,7 +50,14 @@ export function PhotoField({ icon, title, description, slot, error: formError })
             </AppText>
           </View>
           {!slot.upload && <PhotoActions title={title} slot={slot} />}
-          {slot.upload?.status === 'uploaded' && <Badge tone="buy" icon={Check} label={t('profile.verification.form.uploaded')} style={styles.badge} />}
+          {slot.upload?.status === 'uploaded' && (
+            <Badge
+              tone="buy"
+              icon={Check}
+              label={t('profile.verification.form.uploaded')}
+              style={styles.badge}
+            />
+          )}
         </View>
       </Card>
     </Field>
@@ -50,7 +67,14 @@ export function PhotoField({ icon, title, description, slot, error: formError })
 const useStyles = createStylesHook((colors) => ({
   card: { flexDirection: 'row', gap: 12, padding: 12 },
   invalidCard: { borderColor: colors.sell },
-  placeholder: { width: 84, height: 104, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.field, backgroundColor: colors.accentTint },
+  placeholder: {
+    width: 84,
+    height: 104,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.accentTint,
+  },
   body: { flex: 1, justifyContent: 'space-between', gap: 8 },
   texts: { gap: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

@@ -3,7 +3,16 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ConfirmSheet, ErrorText, OnlineButton, Screen, ScreenHeader, ScrollBody, TextField } from '../../../components';
+import {
+  AppText,
+  ConfirmSheet,
+  ErrorText,
+  OnlineButton,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  TextField,
+} from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
 import { CountryField } from './CountryField';
 import { DateOfBirthField } from './DateOfBirthField';
@@ -55,7 +64,12 @@ export function VerificationFormScreen() {
         footer={
           <>
             <ErrorText message={form.formError} align="center" />
-            <OnlineButton label={t('profile.verification.form.submit')} isDisabled={form.isUploading} isBusy={form.isSubmitting} onPress={form.submitForm} />
+            <OnlineButton
+              label={t('profile.verification.form.submit')}
+              isDisabled={form.isUploading}
+              isBusy={form.isSubmitting}
+              onPress={form.submitForm}
+            />
           </>
         }
       >
@@ -69,10 +83,31 @@ export function VerificationFormScreen() {
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <DateOfBirthField value={values.birthDate} hint={form.dateOfBirthText} error={errors.dateOfBirth} onChange={(birthDate) => changeValues({ birthDate })} />
-        <CountryField value={values.country} error={errors.country} onChange={(country) => changeValues({ country })} />
-        <PhotoField icon={IdCard} title={t('profile.verification.form.document')} description={t('profile.verification.form.documentHint')} slot={form.documentSlot} error={errors.document} />
-        <PhotoField icon={ScanFace} title={t('profile.verification.form.selfie')} description={t('profile.verification.form.selfieHint')} slot={form.selfieSlot} error={errors.selfie} />
+        <DateOfBirthField
+          value={values.birthDate}
+          hint={form.dateOfBirthText}
+          error={errors.dateOfBirth}
+          onChange={(birthDate) => changeValues({ birthDate })}
+        />
+        <CountryField
+          value={values.country}
+          error={errors.country}
+          onChange={(country) => changeValues({ country })}
+        />
+        <PhotoField
+          icon={IdCard}
+          title={t('profile.verification.form.document')}
+          description={t('profile.verification.form.documentHint')}
+          slot={form.documentSlot}
+          error={errors.document}
+        />
+        <PhotoField
+          icon={ScanFace}
+          title={t('profile.verification.form.selfie')}
+          description={t('profile.verification.form.selfieHint')}
+          slot={form.selfieSlot}
+          error={errors.selfie}
+        />
         <AppText variant="caption" color="textMuted" align="center">
           {t('profile.verification.form.privacy')}
         </AppText>

@@ -8,7 +8,20 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Callout, Card, ListRow, QueryContent, Screen, ScreenHeader, ScrollBody, Skeleton, SkeletonBlock, SupportButton } from '../../../components';
+import {
+  Badge,
+  Button,
+  Callout,
+  Card,
+  ListRow,
+  QueryContent,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  Skeleton,
+  SkeletonBlock,
+  SupportButton,
+} from '../../../components';
 import { StepHeading } from '../../../components/StepHeading';
 import { useAccount } from '../../../hooks/useAccount';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
@@ -34,12 +47,19 @@ const ACTIONS_BY_STATUS = {
 
 function FeatureList({ canMoveFunds }) {
   const { t } = useTranslation();
-  const availableBadge = <Badge tone="buy" icon={Check} label={t('profile.verification.available')} />;
+  const availableBadge = (
+    <Badge tone="buy" icon={Check} label={t('profile.verification.available')} />
+  );
   const lockedBadge = <Badge icon={LockKeyhole} label={t('profile.verification.locked')} />;
   return (
     <Card isOutlined style={styles.features}>
       {FEATURES.map(({ name, icon, isRestricted }) => (
-        <ListRow key={name} icon={icon} label={t(`profile.verification.features.${name}`)} accessory={canMoveFunds || !isRestricted ? availableBadge : lockedBadge} />
+        <ListRow
+          key={name}
+          icon={icon}
+          label={t(`profile.verification.features.${name}`)}
+          accessory={canMoveFunds || !isRestricted ? availableBadge : lockedBadge}
+        />
       ))}
     </Card>
   );
@@ -68,14 +88,21 @@ export function VerificationScreen() {
         {({ kycStatus, kycRejectionReason, frozenAt }) => (
           <ScrollBody
             refreshControl={refreshControl}
-            footer={<Button label={t(`profile.verification.status.${kycStatus}.action`)} onPress={() => ACTIONS_BY_STATUS[kycStatus](navigation)} />}
+            footer={
+              <Button
+                label={t(`profile.verification.status.${kycStatus}.action`)}
+                onPress={() => ACTIONS_BY_STATUS[kycStatus](navigation)}
+              />
+            }
           >
             <StepHeading
               {...KYC_STATUS_STYLES[kycStatus]}
               title={t(`profile.verification.status.${kycStatus}.title`)}
               description={t(`profile.verification.status.${kycStatus}.description`)}
             />
-            {Boolean(kycRejectionReason) && <Callout tone="sell" icon={CircleAlert} message={kycRejectionReason} />}
+            {Boolean(kycRejectionReason) && (
+              <Callout tone="sell" icon={CircleAlert} message={kycRejectionReason} />
+            )}
             <FeatureList canMoveFunds={kycStatus === 'verified' && !frozenAt} />
           </ScrollBody>
         )}

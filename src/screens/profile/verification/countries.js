@@ -11,6 +11,10 @@ const LOCALES_BY_LANGUAGE = { en, es, 'pt-BR': pt, tr, 'zh-Hans': zh };
 export function listCountries(language) {
   const { compare } = new Intl.Collator(language);
   return Object.entries(LOCALES_BY_LANGUAGE[language].countries)
-    .map(([code, names]) => ({ code, name: [names].flat()[0], searchTexts: [names, en.countries[code]].flat() }))
+    .map(([code, names]) => ({
+      code,
+      name: [names].flat()[0],
+      searchTexts: [names, en.countries[code]].flat(),
+    }))
     .sort((first, second) => compare(first.name, second.name));
 }

@@ -8,7 +8,12 @@ import { useServices } from '../../../services/ServicesContext';
 export function usePhotoSlot({ camera }) {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const { uploads: [upload], addImages, retryUpload, clearUploads } = useImageUploads();
+  const {
+    uploads: [upload],
+    addImages,
+    retryUpload,
+    clearUploads,
+  } = useImageUploads();
   const [pickerError, setPickerError] = useState(null);
 
   async function addPhoto(imagesPromise) {
@@ -16,7 +21,12 @@ export function usePhotoSlot({ camera }) {
     try {
       addImages(await imagesPromise);
     } catch ({ code }) {
-      setPickerError(t([`profile.verification.pickerErrors.${code}`, 'profile.verification.pickerErrors.others']));
+      setPickerError(
+        t([
+          `profile.verification.pickerErrors.${code}`,
+          'profile.verification.pickerErrors.others',
+        ]),
+      );
     }
   }
 

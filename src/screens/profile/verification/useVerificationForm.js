@@ -1,4 +1,8 @@
-import { getDateOfBirthError, MAX_LEGAL_NAME_LENGTH, normalizeLegalName } from '@daric/trading-rules/identity';
+import {
+  getDateOfBirthError,
+  MAX_LEGAL_NAME_LENGTH,
+  normalizeLegalName,
+} from '@daric/trading-rules/identity';
 import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +13,16 @@ import { usePhotoSlot } from './usePhotoSlot';
 
 const EMPTY_VALUES = { legalName: '', birthDate: { day: '', month: '', year: '' }, country: null };
 
-const toIsoDate = ({ day, month, year }) => `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+const toIsoDate = ({ day, month, year }) =>
+  `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 
 const formatLongDate = (isoDate, language) =>
-  new Date(isoDate).toLocaleDateString(language, { year: 'numeric', month: 'long', day: 'numeric', timeZone: 'UTC' });
+  new Date(isoDate).toLocaleDateString(language, {
+    year: 'numeric',
+    month: 'long',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
 
 function getLegalNameError(legalName) {
   if (legalName === '') {
@@ -46,7 +56,8 @@ export function useVerificationForm() {
     document: documentSlot.upload ? null : 'document_missing',
     selfie: selfieSlot.upload ? null : 'selfie_missing',
   };
-  const hasErrors = Object.values(errorCodes).some(Boolean) || uploads.some(({ status }) => status === 'failed');
+  const hasErrors =
+    Object.values(errorCodes).some(Boolean) || uploads.some(({ status }) => status === 'failed');
 
   async function submitForm() {
     setHasAttemptedSubmit(true);
@@ -69,10 +80,14 @@ export function useVerificationForm() {
   return {
     values,
     changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
-    dateOfBirthText: errorCodes.dateOfBirth ? null : formatLongDate(body.dateOfBirth, i18n.language),
+    dateOfBirthText: errorCodes.dateOfBirth
+      ? null
+      : formatLongDate(body.dateOfBirth, i18n.language),
     documentSlot,
     selfieSlot,
-    errors: mapValues(errorCodes, (code) => (hasAttemptedSubmit && code ? t(`profile.verification.errors.${code}`) : null)),
+    errors: mapValues(errorCodes, (code) =>
+      hasAttemptedSubmit && code ? t(`profile.verification.errors.${code}`) : null,
+    ),
     formError: getFormError(),
     isDirty: values !== EMPTY_VALUES || uploads.length > 0,
     isUploading: uploads.some(({ status }) => status === 'uploading'),
