@@ -6,6 +6,8 @@ import { createApp } from './http/createApp.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createLogger } from './logger.js';
 
+const CLOSE_TIMEOUT_MS = 2000;
+
 /**
  * Assembles the server from its features and the dependencies that the entry point passes in.
  * @param {object} [dependencies.extraFeatureFactories] Features that start after the built-in ones.
@@ -68,12 +70,16 @@ export function createServer({
     },
 
     async stop() {
-      httpServer.close();
+      const closePromise = once(httpServer.close(), 'close');
       await jobRunner?.stop();
       for (const feature of features.toReversed()) {
         await feature.stop?.();
       }
-      httpServer.closeAllConnections();
+      // The engine has drained. Give the last responses time to leave before cutting connections.
+      httpServer.closeIdleConnections();
+      const closeTimer = setTimeout(() => httpServer.closeAllConnections(), CLOSE_TIMEOUT_MS);
+      await closePromise;
+      clearTimeout(closeTimer);
       await pool.end();
     },
   };
