@@ -1951,11 +1951,9 @@ paths:
                 intentId:
                   $ref: "#/components/schemas/Uuid"
                 code:
-                  type: string
-                  maxLength: 20
+                  $ref: "#/components/schemas/EmailCode"
                 pin:
-                  type: string
-                  pattern: ^\d{6}$
+                  $ref: "#/components/schemas/Pin"
                 signature:
                   type: string
                   maxLength: 1024

@@ -175,8 +175,8 @@ paths:
               required: [intentId, code]
               properties:
                 intentId: { $ref: '#/components/schemas/Uuid' }
-                code: { type: string, maxLength: 20 }
-                pin: { type: string, pattern: '^\d{6}$' }
+                code: { $ref: '#/components/schemas/EmailCode' }
+                pin: { $ref: '#/components/schemas/Pin' }
                 signature: { type: string, maxLength: 1024 }
       responses:
         '200': { $ref: '#/components/responses/Transfer' }

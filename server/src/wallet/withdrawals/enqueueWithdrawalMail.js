@@ -9,8 +9,6 @@ export async function enqueueWithdrawalMail({ services }, client, { template, wi
     userId,
     template,
     values: {
-      // i18next selects a template's `body_memo` by this context.
-      context: memo === null ? undefined : 'memo',
       networkName: network.name,
       networkCode: network.code,
       total: calculateWithdrawalTotal(withdrawal).toString(),

@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { CODE_TTL_MS } from '@daric/trading-rules/credentials';
 import { Decimal } from '@daric/trading-rules/decimal';
 import {
   findWithdrawalViolation,
@@ -21,7 +22,6 @@ const INTENT_RATE_LIMIT = {
   perAccount: 20,
   perAddress: 100,
 };
-const CODE_TTL_MS = 10 * 60 * 1000;
 const EXPIRED_INTENT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 /** The key that binds an e-mail code to one intent. */
@@ -109,7 +109,7 @@ export function createIntentService(context) {
         await insertIntent(client, intent);
         const code = await services.auth.issueEmailCode(client, getCodeKey(id));
         await enqueueWithdrawalMail(context, client, {
-          template: 'transfers.withdrawalCode',
+          template: memo === null ? 'transfers.withdrawalCode' : 'transfers.withdrawalCodeWithTag',
           withdrawal: intent,
           code,
         });

@@ -65,6 +65,15 @@ export function updateWithdrawalProgress(client, { id, txHash, confirmations }) 
   );
 }
 
+/** Lists the funds that unfinished withdrawals lock, per account and asset. */
+export function listWithdrawalLocks(db) {
+  return queryRows(
+    db,
+    `SELECT account_id, asset, sum(amount + fee) AS amount FROM transfers
+     WHERE type = 'withdrawal' AND status IN ('pending', 'confirming') GROUP BY account_id, asset`,
+  );
+}
+
 export function listRecentAddresses(db, { accountId, asset }) {
   return queryRows(
     db,
