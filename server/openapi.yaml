@@ -3155,8 +3155,7 @@ components:
             - order
             - transfer
         id:
-          type: string
-          pattern: ^[0-9a-fA-F-]{1,36}$
+          $ref: "#/components/schemas/SerialId"
     SupportRequest:
       type: object
       required:

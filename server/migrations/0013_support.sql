@@ -41,3 +41,4 @@ CREATE TABLE support_messages (
   PRIMARY KEY (request_id, id),
   UNIQUE (request_id, client_message_id)
 );
+CREATE INDEX ON support_messages (request_id) WHERE attachments <> '{}';

@@ -65,6 +65,8 @@ export function createMessageService({ pool, clock, messageBus, services }) {
       return buildPage(rows, limit);
     },
 
+    hasAttachment: (requestId, uploadId) => repository.hasAttachment(pool, requestId, uploadId),
+
     /** Sends one e-mail for each run of unread replies. */
     sendReplyEmail: ({ requestId, messageId }) =>
       runTransaction(pool, async (client) => {

@@ -174,7 +174,7 @@ components:
       additionalProperties: false
       properties:
         type: { type: string, enum: [order, transfer] }
-        id: { type: string, pattern: '^[0-9a-fA-F-]{1,36}$' }
+        id: { $ref: '#/components/schemas/SerialId' }
     SupportRequest:
       type: object
       required:

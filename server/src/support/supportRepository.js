@@ -183,3 +183,12 @@ export function listMessages(db, { requestId, cursor, limit }) {
     [requestId, cursor, limit],
   );
 }
+
+export async function hasAttachment(db, requestId, uploadId) {
+  const { rowCount } = await db.query(
+    `SELECT FROM support_messages
+     WHERE request_id = $1 AND attachments <> '{}' AND $2 = ANY(attachments) LIMIT 1`,
+    [requestId, uploadId],
+  );
+  return rowCount > 0;
+}

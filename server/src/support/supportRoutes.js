@@ -3,7 +3,7 @@ import { toTraderMessage } from './supportEvents.js';
 const REQUEST_LIMIT = {
   name: 'support_request',
   durationSeconds: 3600,
-  perAccount: 10,
+  perAccount: 20,
   perAddress: 100,
 };
 const MESSAGE_LIMIT = {

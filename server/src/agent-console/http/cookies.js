@@ -1,0 +1,13 @@
+import { parse } from 'cookie';
+
+export const SESSION_COOKIE = 'console_session';
+export const NOTICE_COOKIE = 'console_notice';
+
+export const readCookie = (request, name) => parse(request.headers.cookie ?? '')[name];
+
+export const getCookieOptions = (request) => ({
+  path: '/console',
+  httpOnly: true,
+  sameSite: 'lax',
+  secure: request.secure,
+});
