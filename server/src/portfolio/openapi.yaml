@@ -134,7 +134,7 @@ components:
   schemas:
     Portfolio:
       type: object
-      required: [balances, positions, openingValue, netDeposits]
+      required: [balances, positions, openingValue, depositedValue, withdrawnValue]
       properties:
         balances: { type: array, items: { $ref: '#/components/schemas/Balance' } }
         positions:
@@ -151,9 +151,12 @@ components:
         openingValue:
           description: The value in USDT of the last snapshot at or before `since`, or 0.
           allOf: [{ $ref: '#/components/schemas/Decimal' }]
-        netDeposits:
-          description: Deposits minus withdrawals after that snapshot, in USDT at the price of their time.
-          allOf: [{ $ref: '#/components/schemas/SignedDecimal' }]
+        depositedValue:
+          description: The deposits after that snapshot, in USDT at the price of their time.
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
+        withdrawnValue:
+          description: The withdrawals after that snapshot, valued in the same way.
+          allOf: [{ $ref: '#/components/schemas/Decimal' }]
     PortfolioSnapshot:
       type: object
       required: [time, value]
@@ -164,7 +167,7 @@ components:
       type: object
       required: [type, id, amount, createdAt]
       properties:
-        type: { type: string, enum: [order, position, withdrawal] }
+        type: { type: string, enum: [order, position, transfer] }
         id: { type: string }
         amount: { $ref: '#/components/schemas/Decimal' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
