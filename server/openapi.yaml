@@ -2976,7 +2976,8 @@ components:
         - balances
         - positions
         - openingValue
-        - netDeposits
+        - depositedValue
+        - withdrawnValue
       properties:
         balances:
           type: array
@@ -3010,11 +3011,14 @@ components:
           description: The value in USDT of the last snapshot at or before `since`, or 0.
           allOf:
             - $ref: "#/components/schemas/Decimal"
-        netDeposits:
-          description: Deposits minus withdrawals after that snapshot, in USDT at the
-            price of their time.
+        depositedValue:
+          description: The deposits after that snapshot, in USDT at the price of their time.
           allOf:
-            - $ref: "#/components/schemas/SignedDecimal"
+            - $ref: "#/components/schemas/Decimal"
+        withdrawnValue:
+          description: The withdrawals after that snapshot, valued in the same way.
+          allOf:
+            - $ref: "#/components/schemas/Decimal"
     PortfolioSnapshot:
       type: object
       required:
@@ -3038,7 +3042,7 @@ components:
           enum:
             - order
             - position
-            - withdrawal
+            - transfer
         id:
           type: string
         amount:
