@@ -2512,7 +2512,7 @@ components:
     Ticker:
       type: object
       description: Prices are null until the first trade. Only a futures ticker has
-        the mark, index and funding fields.
+        the mark, index, funding and position limit fields.
       required:
         - symbol
         - lastPrice
@@ -2548,6 +2548,8 @@ components:
           $ref: "#/components/schemas/NullableSignedDecimal"
         nextFundingAt:
           $ref: "#/components/schemas/NullableTimestamp"
+        maxPositionNotional:
+          $ref: "#/components/schemas/NullableDecimal"
         updatedAt:
           $ref: "#/components/schemas/Timestamp"
     Sparkline:

@@ -1,3 +1,27 @@
-export function createMarketDataFeature() {
-  return {};
+import { MARK_PRICES_SUBJECT } from '../engine/subjects.js';
+import { createMarketDataHandlers } from './marketDataRoutes.js';
+import { createMarketDataService } from './marketDataService.js';
+import { startMarketDataPublisher } from './publisher.js';
+import { TICKER_UPDATE_SUBJECT } from './subjects.js';
+
+export function createMarketDataFeature(context) {
+  const { messageBus, services } = context;
+  const service = createMarketDataService(context);
+  let stopFunctions = [];
+
+  return {
+    service,
+    handlers: createMarketDataHandlers(context),
+    async start() {
+      stopFunctions = [
+        messageBus.subscribe(TICKER_UPDATE_SUBJECT, service.applyTickerUpdate),
+        messageBus.subscribe(MARK_PRICES_SUBJECT, (markPrices) =>
+          service.applyTickerUpdate({ markPrices }),
+        ),
+        await services.engine.registerLeaderTask(() => startMarketDataPublisher(context)),
+      ];
+      await service.reloadMarketData();
+    },
+    stop: () => Promise.all(stopFunctions.map((stop) => stop())),
+  };
 }

@@ -107,7 +107,7 @@ components:
   schemas:
     Ticker:
       type: object
-      description: Prices are null until the first trade. Only a futures ticker has the mark, index and funding fields.
+      description: Prices are null until the first trade. Only a futures ticker has the mark, index, funding and position limit fields.
       required:
         [
           symbol,
@@ -133,6 +133,7 @@ components:
         indexPrice: { $ref: '#/components/schemas/NullableDecimal' }
         fundingRate: { $ref: '#/components/schemas/NullableSignedDecimal' }
         nextFundingAt: { $ref: '#/components/schemas/NullableTimestamp' }
+        maxPositionNotional: { $ref: '#/components/schemas/NullableDecimal' }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
     Sparkline:
       type: object

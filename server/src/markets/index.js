@@ -1,3 +1,4 @@
+import { MARKET_STATUS_SUBJECT } from '../engine/subjects.js';
 import { startPeriodicTask } from '../jobs/startPeriodicTask.js';
 import { createAssetService } from './assetService.js';
 import { createMarketHandlers } from './marketRoutes.js';
@@ -9,22 +10,23 @@ const RELOAD_INTERVAL_MS = 30_000;
 export function createMarketsFeature(context) {
   const { messageBus, logger } = context;
   const service = { ...createAssetService(context), ...createMarketService(context) };
-  let unsubscribe;
-  let stopReloading;
+  let stopFunctions = [];
+
+  function handleMarketsChange() {
+    service.reloadMarkets().catch((err) => logger.warn({ err }, 'Market reload failed'));
+  }
 
   return {
     service,
     handlers: createMarketHandlers(context),
     async start() {
-      unsubscribe = messageBus.subscribe(MARKETS_CHANGED_SUBJECT, () =>
-        service.reloadMarkets().catch((err) => logger.warn({ err }, 'Market reload failed')),
-      );
+      stopFunctions = [
+        messageBus.subscribe(MARKETS_CHANGED_SUBJECT, handleMarketsChange),
+        messageBus.subscribe(MARKET_STATUS_SUBJECT, handleMarketsChange),
+        startPeriodicTask(logger, RELOAD_INTERVAL_MS, service.reloadMarkets),
+      ];
       await service.reloadMarkets();
-      stopReloading = startPeriodicTask(logger, RELOAD_INTERVAL_MS, service.reloadMarkets);
     },
-    async stop() {
-      unsubscribe();
-      await stopReloading();
-    },
+    stop: () => Promise.all(stopFunctions.map((stop) => stop())),
   };
 }

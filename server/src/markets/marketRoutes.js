@@ -4,7 +4,10 @@ import { deleteFavourite, insertFavourite, listFavourites } from './favouriteRep
 export function createMarketHandlers({ pool, services }) {
   return {
     listAssets: async () => buildList(await services.markets.listAssets()),
-    listMarkets: () => buildList(services.markets.listMarkets()),
+    async listMarkets() {
+      await services.markets.waitForReload();
+      return buildList(services.markets.listMarkets());
+    },
     listFavourites: async ({ session }) => buildList(await listFavourites(pool, session.userId)),
     addFavourite: ({ session, params }) =>
       insertFavourite(pool, session.userId, services.markets.getMarket(params.symbol).symbol),

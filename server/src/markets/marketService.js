@@ -22,7 +22,12 @@ export function createMarketService({ pool, messageBus }) {
   return {
     reloadMarkets,
 
+    /** Resolves once the cache reflects every change that this process has been notified of. */
+    waitForReload: () => Promise.allSettled([lastReload]),
+
     listMarkets: () => [...marketsBySymbol.values()],
+
+    listSymbols: () => [...marketsBySymbol.keys()],
 
     getMarket(symbol) {
       const market = marketsBySymbol.get(symbol);

@@ -1,3 +1,75 @@
-export function createRealtimeFeature() {
-  return {};
+import { SESSIONS_REVOKED_SUBJECT } from '../auth/sessionEvents.js';
+import { TRADES_SUBJECT } from '../engine/subjects.js';
+import { startPeriodicTask } from '../jobs/startPeriodicTask.js';
+import { HEARTBEAT_SUBJECT, TICKER_UPDATE_SUBJECT } from '../market-data/subjects.js';
+import { USER_EVENTS_SUBJECT } from '../messaging/userEvents.js';
+import { createBookFeed } from './bookFeed.js';
+import { createChannelResolver, toTickerFrame } from './channels.js';
+import { createSocketServer } from './socketServer.js';
+import { getUserTopic, TopicRegistry } from './TopicRegistry.js';
+
+const MAINTENANCE_INTERVAL_MS = 1000;
+const CONNECTION_CHECK_INTERVAL_MS = 30_000;
+
+export function createRealtimeFeature(context) {
+  const { httpServer, logger, messageBus, services } = context;
+  const topics = new TopicRegistry();
+  const bookFeed = createBookFeed(context, topics);
+  const resolveChannel = createChannelResolver(context, bookFeed);
+  const socketServer = createSocketServer(context, { topics, resolveChannel });
+  let stopFunctions = [];
+
+  function broadcastTickers() {
+    topics.broadcastFrames('ticker', services.marketData.takeChangedTickers().map(toTickerFrame));
+  }
+
+  function broadcastTrades(trades) {
+    for (const symbol of new Set(trades.map((trade) => trade.symbol))) {
+      const frames = trades
+        .filter((trade) => trade.symbol === symbol)
+        .map(({ id, price, qty, side, createdAt }) => ({
+          t: 'trade',
+          id,
+          symbol,
+          price,
+          qty,
+          side,
+          createdAt,
+        }));
+      topics.broadcastFrames(`trades:${symbol}`, frames);
+    }
+  }
+
+  function sendUserEvents(events) {
+    for (const { userId, channel, frame } of events) {
+      topics.broadcastFrames(getUserTopic(userId, channel), [frame]);
+    }
+  }
+
+  return {
+    service: {
+      listWatchedSymbols: bookFeed.listWatchedSymbols,
+      countSockets: socketServer.countSockets,
+      checkConnections: socketServer.checkConnections,
+    },
+    start() {
+      httpServer.on('upgrade', socketServer.handleUpgrade);
+      stopFunctions = [
+        messageBus.subscribe(TICKER_UPDATE_SUBJECT, broadcastTickers),
+        messageBus.subscribe(TRADES_SUBJECT, broadcastTrades),
+        messageBus.subscribe(HEARTBEAT_SUBJECT, ({ time }) =>
+          socketServer.broadcastFrame({ t: 'heartbeat', time }),
+        ),
+        messageBus.subscribe(USER_EVENTS_SUBJECT, sendUserEvents),
+        messageBus.subscribe(SESSIONS_REVOKED_SUBJECT, socketServer.closeRevokedSessions),
+        startPeriodicTask(logger, MAINTENANCE_INTERVAL_MS, socketServer.closeExpiredSessions),
+        startPeriodicTask(logger, MAINTENANCE_INTERVAL_MS, bookFeed.maintainWatches),
+        startPeriodicTask(logger, CONNECTION_CHECK_INTERVAL_MS, socketServer.checkConnections),
+      ];
+    },
+    async stop() {
+      await Promise.all([socketServer.close(), ...stopFunctions.map((stop) => stop())]);
+      bookFeed.unwatchAllBooks();
+    },
+  };
 }
