@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDispatch } from 'react-redux';
+import { api } from '../../api';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { GUTTER, HEIGHTS } from '../../theme';
+import { Button } from '../Button';
+import { Callout } from '../Callout';
+import { PriceChart } from '../charts/PriceChart';
+import { MarketHeader } from '../market/MarketHeader';
+import { OrderBook } from '../order-book/OrderBook';
+import { ScrollBody } from '../ScrollBody';
+
+const REFRESHED_TAGS = ['Balances', 'Orders', 'Positions', 'Markets'];
+const DIMENSIONS_BY_KIND = {
+  spot: { chartHeight: 90, levelCount: 10 },
+  futures: { chartHeight: 48, levelCount: 8 },
+};
+
+function KeyboardBar({ submitButton }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.keyboardBar}>
+      <View style={styles.book}>
+        <Button
+          size="medium"
+          variant="secondary"
+          label={t('common.done')}
+          onPress={Keyboard.dismiss}
+        />
+      </View>
+      <View style={styles.form}>{submitButton}</View>
+    </View>
+  );
+}
+
+/**
+ * The page of one market: header, chart, the book beside the order form (`children`, `summary` and
+ * `submitButton`), and `activity` below. While the keyboard is open, the button sits on top of it.
+ */
+export function TradingLayout({
+  market,
+  subheader,
+  summary,
+  submitButton,
+  activity,
+  onSelectLevel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { chartHeight, levelCount } = DIMENSIONS_BY_KIND[market.kind];
+  const refreshControl = usePullToRefresh(() => {
+    dispatch(api.util.invalidateTags(REFRESHED_TAGS));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  });
+
+  return (
+    <>
+      <MarketHeader market={market} />
+      <ScrollBody
+        contentStyle={styles.content}
+        refreshControl={refreshControl}
+        showsVerticalScrollIndicator={false}
+        footer={isKeyboardVisible && <KeyboardBar submitButton={submitButton} />}
+      >
+        {subheader}
+        {market.status === 'halted' && (
+          <Callout message={t('trade.halted.description')} style={styles.callout} />
+        )}
+        <PriceChart market={market} height={chartHeight} />
+        <View style={styles.columns}>
+          <OrderBook
+            market={market}
+            levelCount={levelCount}
+            onSelectLevel={onSelectLevel}
+            style={styles.book}
+          />
+          <View style={styles.form}>
+            {children}
+            <View style={styles.summary}>{summary}</View>
+            <View style={styles.submitSlot}>{!isKeyboardVisible && submitButton}</View>
+          </View>
+        </View>
+        {activity}
+      </ScrollBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  callout: { marginHorizontal: GUTTER, marginVertical: 8 },
+  columns: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER, paddingVertical: 4 },
+  keyboardBar: { flexDirection: 'row', gap: 12 },
+  book: { flex: 2 },
+  form: { flex: 3, gap: 8 },
+  summary: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
+  submitSlot: { minHeight: HEIGHTS.compactControl },
+});
