@@ -1,2 +1,5 @@
+import { TABS } from '../../navigation/routeNames';
+import { FuturesScreen } from './FuturesScreen';
+
 /** @type {import('../../navigation/areaRoutes').AreaRoutes} */
-export const futuresRoutes = {};
+export const futuresRoutes = { tab: { [TABS.futures]: FuturesScreen } };

@@ -1,2 +1,5 @@
+import { TABS } from '../../navigation/routeNames';
+import { TradeScreen } from './TradeScreen';
+
 /** @type {import('../../navigation/areaRoutes').AreaRoutes} */
-export const tradeRoutes = {};
+export const tradeRoutes = { tab: { [TABS.trade]: TradeScreen } };
