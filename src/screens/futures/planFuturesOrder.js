@@ -1,4 +1,4 @@
-import { Decimal, getMax, getMin, roundDown } from '@daric/trading-rules/decimal';
+import { getMax, getMin, roundDown } from '@daric/trading-rules/decimal';
 import { FUTURES_FEE_RATES } from '@daric/trading-rules/fees';
 import { calculateLiquidationPrice } from '@daric/trading-rules/liquidation';
 import {

@@ -1,0 +1,92 @@
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, getVisibleText, openTab, test } from '../support/fixtures.js';
+import {
+  captureAtBothWidths,
+  getButton,
+  getInput,
+  getScaledPrice,
+  placeOrder,
+} from '../support/trading.js';
+
+const FUNDED_USER = { balances: { USDT: '9000', ETH: '2' } };
+
+const openSection = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+async function placeSampleOrders(trader) {
+  const btcPrice = await getScaledPrice(trader.api, 'BTC-USDT', 0.97);
+  const ethPrice = await getScaledPrice(trader.api, 'ETH-USDT', 1.05);
+  const limitBuy = { symbol: 'BTC-USDT', side: 'buy', type: 'limit', price: btcPrice, qty: '0.02' };
+  const orders = [
+    { ...limitBuy, timeInForce: 'fok' },
+    { symbol: 'BTC-USDT', side: 'buy', type: 'market', quoteQty: '500' },
+    { symbol: 'ETH-USDT', side: 'sell', type: 'market', qty: '0.25' },
+    {
+      symbol: 'BTCUSDT',
+      side: 'sell',
+      type: 'market',
+      triggerPrice: btcPrice,
+      qty: '0.1',
+      leverage: 20,
+    },
+    { symbol: 'ETH-USDT', side: 'sell', type: 'limit', price: ethPrice, qty: '0.5' },
+    limitBuy,
+  ];
+  for (const order of orders) {
+    await placeOrder(trader, order);
+  }
+}
+
+test('order lists', async ({ page, signInTrader }) => {
+  const trader = await signInTrader(FUNDED_USER);
+  await openTab(page, 'Orders');
+  await expect(getVisibleText(page, 'No orders')).toBeVisible();
+  await captureScreen(page, 'orders-empty');
+
+  await placeSampleOrders(trader);
+  await captureScreen(page, 'notification-fill');
+  await expect(getButton(page, 'Dismiss')).toBeHidden();
+  await captureAtBothWidths(page, 'orders-open');
+
+  await getButton(page, 'Edit').first().click();
+  await getInput(page, /^Amount/).fill('0.03');
+  await captureScreen(page, 'orders-edit');
+  await getButton(page, 'Save changes').click();
+  await getButton(page, /^BTCUSDT Stop-market/).click();
+  await captureScreen(page, 'orders-detail-open');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Cancel all').click();
+  await captureScreen(page, 'orders-cancel-all');
+  await getButton(page, 'Cancel orders').click();
+
+  await openSection(page, 'History');
+  await captureAtBothWidths(page, 'orders-history');
+  await openSection(page, 'Fills');
+  await captureScreen(page, 'orders-fills');
+  await getButton(page, /^BTC\/USDT/)
+    .first()
+    .click();
+  await captureScreen(page, 'orders-detail-filled');
+});
+
+test('futures history', async ({ page, server, signInTrader }) => {
+  const trader = await signInTrader(FUNDED_USER);
+  const movePrice = (price) => server.api.post('/dev/prices', { symbol: 'ETH-USDT', price });
+  const [initialPrice, tp] = await Promise.all(
+    [1, 0.97].map((factor) => getScaledPrice(server.api, 'ETHUSDT', factor)),
+  );
+  const order = { symbol: 'ETHUSDT', type: 'market', qty: '1', leverage: 20 };
+  await placeOrder(trader, { ...order, side: 'sell', tp });
+  await placeOrder(trader, { ...order, side: 'buy' });
+  await openTab(page, 'Orders');
+  await openSection(page, 'Futures history');
+
+  await movePrice(await getScaledPrice(server.api, 'ETHUSDT', 0.95));
+  await expect(page.getByText('ETHUSDT long liquidated')).toBeVisible();
+  await captureScreen(page, 'notification-liquidation');
+  await movePrice(initialPrice);
+  await getButton(page, /long liquidated/).click();
+  await expect(getButton(page, 'Dismiss')).toBeHidden();
+  await captureScreen(page, 'orders-position-detail');
+  await getButton(page, 'Back').click();
+  await captureAtBothWidths(page, 'orders-futures-history');
+});

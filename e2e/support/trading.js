@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import { captureScreen } from './captureScreen.js';
+import { expect } from './fixtures.js';
+
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const getInput = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+export const placeOrder = (trader, order) =>
+  trader.api.post('/orders', { clientOrderId: randomUUID(), ...order });
+
+/** Returns the best bid of `symbol` times `factor`, as a whole number in a string. */
+export async function getScaledPrice(api, symbol, factor) {
+  const { bids } = await api.get(`/markets/${symbol}/book`);
+  return String(Math.round(Number(bids[0][0]) * factor));
+}
+
+/** Picks the row of the order type sheet whose text starts with `name`. */
+export async function selectOrderOption(page, name) {
+  await getButton(page, /^Order type/).click();
+  await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function enterLeverage(page, leverage) {
+  await getButton(page, /^Leverage:/).click();
+  await getInput(page, 'Leverage multiple').fill(leverage);
+}
+
+/** Waits for the result step titled `expectedTitle`, and closes it. */
+export async function dismissOrderResult(page, expectedTitle) {
+  await expect(page.getByRole('heading', { name: expectedTitle })).toBeVisible();
+  await getButton(page, 'Done').click();
+}
+
+/** Captures the screen as `name`, and on the narrowest supported phone as `name`-320. */
+export async function captureAtBothWidths(page, name) {
+  const viewportSize = page.viewportSize();
+  await captureScreen(page, name);
+  await page.setViewportSize({ width: 320, height: 632 });
+  await captureScreen(page, `${name}-320`);
+  await page.setViewportSize(viewportSize);
+}
