@@ -4,17 +4,21 @@ import { getMinuteVolume } from '../markets/marketProfiles.js';
 import { createRandom } from './createRandom.js';
 import { SimulatedTrader } from './SimulatedTrader.js';
 
-const TREND_DURATION_MINUTES = 0.5;
-const MAX_STEP_MINUTES = 1;
+const TREND_DURATION_MINUTES = 1.5;
+const MAX_STEP_MINUTES = 0.75;
 const MIN_ORDER_NOTIONAL = 20;
 const MAX_QUOTE_COUNT = 60;
 const BOOK_DEPTH = 12;
 
 // The maker adds quotes until a side has `levelCount` levels within `gridStepCount` pool grid steps
-// of the mid price. Dense quotes fill often, so only a book that a client watches gets them.
-const DENSE_QUOTING = { levelCount: 12, gridStepCount: 1.5 };
-const SPARSE_QUOTING = { levelCount: 10, gridStepCount: 7 };
+// of the last trade. Dense quotes fill often, so only a book that a client watches gets them.
+const DENSE_QUOTING = { levelCount: 12, gridStepCount: 2, closesSpread: true };
+const SPARSE_QUOTING = { levelCount: 10, gridStepCount: 7, closesSpread: false };
 const MIN_QUOTE_RANGE_TICKS = 16;
+
+// Mean order sizes as shares of a pool level. A futures position is limited to half a level.
+const QUOTE_LEVEL_SHARES = { spot: 0.1, futures: 0.015 };
+const MAX_TAKER_LEVEL_SHARES = { spot: 1, futures: 0.05 };
 
 /** Simulates a maker and a taker in one market. `Number` values only choose their orders. */
 export class MarketSimulator {
@@ -24,6 +28,7 @@ export class MarketSimulator {
   #taker;
   #quoteIds = [];
   #trend = 0;
+  #lastTakerSide = 'buy';
   #lastTradeTimeMs;
 
   constructor(context, market, profile) {
@@ -63,11 +68,10 @@ export class MarketSimulator {
           Math.exp(-elapsedMinutes / TREND_DURATION_MINUTES),
         );
 
-    const side = 1.5 * this.#trend + this.#random.sampleNormal() > 0 ? 'buy' : 'sell';
-    const meanNotional = 0.7 * getMinuteVolume(this.profile) * elapsedMinutes;
-    // A futures position is limited to half a pool level.
-    const maxMeanNotional =
-      this.market.kind === 'futures' ? 0.08 * this.#getLevelValue() : Infinity;
+    const side = 2.5 * this.#trend + this.#random.sampleNormal() > 0 ? 'buy' : 'sell';
+    const meanNotional = getMinuteVolume(this.profile) * elapsedMinutes;
+    const maxMeanNotional = MAX_TAKER_LEVEL_SHARES[this.market.kind] * this.#getLevelValue();
+    this.#lastTakerSide = side;
     await this.#taker.placeOrder({
       side,
       qty: this.#sampleQty(Math.min(meanNotional, maxMeanNotional), book),
@@ -88,29 +92,28 @@ export class MarketSimulator {
     await Promise.all(staleIds.map((orderId) => this.#maker.cancelOrder(orderId)));
   }
 
-  #sampleQuotes(side, book, { levelCount, gridStepCount }) {
-    const tickSize = Number(this.market.tickSize);
-    const midTicks = book.midPrice / tickSize;
+  #sampleQuotes(side, book, { levelCount, gridStepCount, closesSpread }) {
+    const toTicks = ([price]) => Math.round(Number(price) / Number(this.market.tickSize));
+    // The quotes follow the last trade; quotes around the mid price would absorb every trend.
+    const centerTicks =
+      this.#lastTakerSide === 'buy' ? toTicks(book.asks[0]) - 0.5 : toTicks(book.bids[0]) + 0.5;
     const rangeTicks = Math.max(
-      midTicks * this.profile.gridSpacing * gridStepCount,
+      centerTicks * this.profile.gridSpacing * gridStepCount,
       MIN_QUOTE_RANGE_TICKS,
     );
-    const levelsInRange = (side === 'buy' ? book.bids : book.asks).filter(
-      ([price]) => Math.abs(Number(price) / tickSize - midTicks) <= rangeTicks,
-    );
+    const levelOffsets = (side === 'buy' ? book.bids : book.asks)
+      .map((level) => Math.abs(toTicks(level) - centerTicks))
+      .filter((offset) => offset <= rangeTicks);
 
-    return Array.from({ length: Math.max(levelCount - levelsInRange.length, 0) }, () => {
-      const offsetTicks = (rangeTicks - 1) * this.#random.sampleUniform() ** 1.3;
-      return {
-        side,
-        priceTicks:
-          side === 'buy' ? Math.floor(midTicks - offsetTicks) : Math.ceil(midTicks + offsetTicks),
-        qty: this.#sampleQty(
-          (this.market.kind === 'futures' ? 0.015 : 0.06) * this.#getLevelValue(),
-          book,
-        ),
-      };
-    });
+    const quoteOffsets = closesSpread && levelOffsets[0] !== 0.5 ? [0.5] : [];
+    while (levelOffsets.length + quoteOffsets.length < levelCount) {
+      quoteOffsets.push(0.5 + Math.floor((rangeTicks - 1) * this.#random.sampleUniform()));
+    }
+    return quoteOffsets.map((offset) => ({
+      side,
+      priceTicks: side === 'buy' ? centerTicks - offset : centerTicks + offset,
+      qty: this.#sampleQty(QUOTE_LEVEL_SHARES[this.market.kind] * this.#getLevelValue(), book),
+    }));
   }
 
   #sampleQty(meanNotional, { midPrice }) {

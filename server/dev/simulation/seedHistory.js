@@ -1,6 +1,10 @@
 import { getOpenTimeMs, MINUTE_MS } from '@daric/trading-rules/candleIntervals';
 import { queryRow } from '../../src/db/queries.js';
-import { aggregateNewTrades, buildCandleUpsert } from '../../src/market-data/candleRepository.js';
+import {
+  aggregateNewTrades,
+  buildCandleInsert,
+  buildCandleUpsert,
+} from '../../src/market-data/candleRepository.js';
 import { listFundedProfiles } from '../markets/marketProfiles.js';
 import { generateCandles } from './generateCandles.js';
 
@@ -22,12 +26,12 @@ async function findHistoryEnd(db, markets) {
 }
 
 /** Stores `candles` for each of `markets`, which share a tick size. Prices are sent as tick counts. */
-async function insertCandles(db, markets, candles) {
+async function saveCandles(db, markets, candles, buildStatement) {
   const [{ tickSize }] = markets;
   const toIntegerArray = (field, unit = 1) =>
     `{${candles.map((candle) => Math.round(candle[field] / unit))}}`;
   await db.query(
-    buildCandleUpsert(`
+    buildStatement(`
       SELECT symbol, minutes, to_timestamp(open_seconds), open * tick, high * tick, low * tick,
         close * tick, volume_thousandths * 0.001 * factor, quote_volume * factor, 0
       FROM CAST($1 AS numeric) AS tick,
@@ -52,9 +56,11 @@ async function insertCandles(db, markets, candles) {
 async function seedAssetHistory({ pool, clock, services }, profile) {
   const markets = services.markets.listMarkets().filter(({ base }) => base === profile.base);
   const end = { timeMs: getOpenTimeMs(clock.now().getTime(), 1), price: profile.price };
-  const candles = generateCandles(profile, end, await findHistoryEnd(pool, markets));
+  const start = await findHistoryEnd(pool, markets);
+  const candles = generateCandles(profile, end, start);
   if (candles.length > 0) {
-    await insertCandles(pool, markets, candles);
+    // The first seed has no conflicts, and a plain INSERT is faster than an upsert.
+    await saveCandles(pool, markets, candles, start ? buildCandleUpsert : buildCandleInsert);
   }
 }
 

@@ -12,11 +12,11 @@ const WARM_UP_MARKETS_PER_STEP = 20;
 const WARM_UP_TRADE_COUNT = 6;
 
 // Each order adds rows to the database, so these mean intervals between orders bound its growth.
-const WATCHED_ORDER_INTERVAL_MS = 1200;
-const TOP_RANK_ORDER_INTERVALS_MS = { spot: 4000, futures: 12_000 };
+const WATCHED_ORDER_INTERVAL_MS = 1800;
+const TOP_RANK_ORDER_INTERVALS_MS = { spot: 8000, futures: 30_000 };
 
 function getMeanOrderIntervalMs({ market, profile }, watchedSymbols) {
-  const rankIntervalMs = TOP_RANK_ORDER_INTERVALS_MS[market.kind] * profile.rank ** 0.8;
+  const rankIntervalMs = TOP_RANK_ORDER_INTERVALS_MS[market.kind] * profile.rank ** 0.85;
   return watchedSymbols.includes(market.symbol)
     ? Math.min(WATCHED_ORDER_INTERVAL_MS * watchedSymbols.length, rankIntervalMs)
     : rankIntervalMs;

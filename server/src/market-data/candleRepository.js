@@ -13,12 +13,15 @@ const TRADE_AS_CANDLE_COLUMNS = `
   price AS open, price AS high, price AS low, price AS close, qty AS volume,
   quote_qty AS quote_volume, id AS last_trade_id`;
 
-/** Builds the statement that appends the rows of `selectSql` to the stored candles. */
-export const buildCandleUpsert = (selectSql) => `
+export const buildCandleInsert = (selectSql) => `
   INSERT INTO candles (
     symbol, interval_minutes, open_time, open, high, low, close, volume, quote_volume, last_trade_id
   )
-  ${selectSql}
+  ${selectSql}`;
+
+/** Builds the statement that merges the rows of `selectSql`, as later data, into stored candles. */
+export const buildCandleUpsert = (selectSql) => `
+  ${buildCandleInsert(selectSql)}
   ON CONFLICT (symbol, interval_minutes, open_time) DO UPDATE SET
     high = greatest(candles.high, excluded.high), low = least(candles.low, excluded.low),
     close = excluded.close, volume = candles.volume + excluded.volume,

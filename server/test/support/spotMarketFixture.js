@@ -1,4 +1,5 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { placeOrder } from './trading.js';
 
 /** Lists a new spot market without a pool, and funds one buyer and one seller in it. */
 export async function createSpotMarketFixture(server, listing) {
@@ -12,11 +13,8 @@ export async function createSpotMarketFixture(server, listing) {
     sell: await server.createTestUser({ balances: { [base]: '1000000000' } }),
   };
 
-  async function placeLimitOrder(side, price, qty = '1') {
-    const order = { clientOrderId: randomUUID(), symbol, type: 'limit', side, price, qty };
-    const { body } = await traders[side].api.post('/orders').send(order).expect(200);
-    return body;
-  }
+  const placeLimitOrder = (side, price, qty = '1') =>
+    placeOrder(traders[side], { symbol, side, price, qty });
 
   async function executeTrade(price, qty) {
     await placeLimitOrder('sell', price, qty);
