@@ -9,7 +9,8 @@ CREATE TABLE deposit_addresses (
   address_index integer NOT NULL,
   address text NOT NULL,
   memo text,
-  PRIMARY KEY (account_id, network)
+  PRIMARY KEY (account_id, network),
+  UNIQUE (network, address_index)
 );
 CREATE UNIQUE INDEX ON deposit_addresses (network, address, coalesce(memo, ''));
 

@@ -21,6 +21,12 @@ function createDevChainFeature(context) {
   const { pool, logger } = context;
   let stopMining;
 
+  function startMining() {
+    stopMining = startPeriodicTask(logger, MINING_INTERVAL_MS, () =>
+      mineConfirmationStep(pool, CONFIRMATION_STEP_COUNT),
+    );
+  }
+
   async function sendDeposit({ asset, network, address, memo, amount } = {}) {
     if (!AMOUNT_PATTERN.test(amount) || Decimal(amount).eq(0)) {
       throw new ApiError(400, 'invalid_request', `amount=${amount} is not a positive decimal`);
@@ -44,12 +50,8 @@ function createDevChainFeature(context) {
 
   return {
     router,
-    service: { sendDeposit, stopMining: () => stopMining() },
-    start() {
-      stopMining = startPeriodicTask(logger, MINING_INTERVAL_MS, () =>
-        mineConfirmationStep(pool, CONFIRMATION_STEP_COUNT),
-      );
-    },
+    service: { sendDeposit, startMining, stopMining: () => stopMining() },
+    start: startMining,
     stop: () => stopMining?.(),
   };
 }

@@ -8,7 +8,8 @@
  * @property {AddressOptions} [addressOptions] Differences from the network's mainnet.
  * @property {boolean} [listsUnminedPayments] True if `listPayments` can change without a new block.
  * @property {(asset: string) => boolean} supportsAsset
- * @property {() => Promise<void>} [verifyNode] Throws `ChainConfigError` if the node contradicts the settings.
+ * @property {(issuedAddress: { address: string, addressIndex: number } | null) => Promise<void>} [verifyNode]
+ *   Throws `ChainConfigError` if the node contradicts the settings, or the keys do not own `issuedAddress`.
  * @property {(addressIndex: number) => Promise<{ address: string, memo: string | null }>} createDepositAddress
  * @property {() => Promise<number>} getTipHeight
  * @property {(height: number) => Promise<string>} getBlockHash

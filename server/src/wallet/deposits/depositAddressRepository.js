@@ -8,6 +8,14 @@ export function findDepositAddress(db, { accountId, network }) {
   );
 }
 
+export function findNewestDepositAddress(db, network) {
+  return queryRow(
+    db,
+    'SELECT address, address_index FROM deposit_addresses WHERE network = $1 ORDER BY address_index DESC LIMIT 1',
+    [network],
+  );
+}
+
 export async function reserveAddressIndex(db) {
   const { addressIndex } = await queryRow(
     db,

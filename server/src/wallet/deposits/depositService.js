@@ -4,6 +4,7 @@ import { buildPage } from '../../http/pagination.js';
 import { getAvailableNetwork } from '../networkAvailability.js';
 import { runTransferTransaction } from '../runTransferTransaction.js';
 import { loadChainCursor } from '../sync/chainCursor.js';
+import { verifyGateway } from '../sync/verifyGateway.js';
 import { lockTransfer } from '../transferRepository.js';
 import { creditDeposit } from './creditDeposit.js';
 import {
@@ -19,6 +20,7 @@ export function createDepositService(context) {
   async function createDepositAddress(accountId, { network, confirmationCount }) {
     const gateway = chainGateways[network];
     try {
+      await verifyGateway(pool, gateway, network);
       // The cursor must exist before an address does, or scanning could start after its first deposit.
       await loadChainCursor(pool, gateway, { code: network, confirmationCount });
       const addressIndex = await reserveAddressIndex(pool);

@@ -10,7 +10,6 @@ export async function loadChainCursor(db, gateway, network) {
   if (cursor) {
     return cursor;
   }
-  await gateway.verifyNode?.();
   const blockHeight = getFinalHeight(await gateway.getTipHeight(), network);
   await db.query(
     'INSERT INTO chain_cursors (network, block_height, block_hash) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',

@@ -5,6 +5,7 @@ import { setAlert } from './setAlert.js';
 import { signWithdrawals } from './signWithdrawals.js';
 import { sweepDeposits } from './sweepDeposits.js';
 import { trackTransactions } from './trackTransactions.js';
+import { verifyGateway } from './verifyGateway.js';
 
 /** Returns a function that synchronizes one network once, and raises an alert while that fails. */
 export function createNetworkPoller(context, networkCode) {
@@ -17,7 +18,7 @@ export function createNetworkPoller(context, networkCode) {
 
   async function syncNetwork() {
     if (!isNodeVerified) {
-      await gateway.verifyNode?.();
+      await verifyGateway(pool, gateway, networkCode);
       isNodeVerified = true;
     }
     const tipHeight = await gateway.getTipHeight();

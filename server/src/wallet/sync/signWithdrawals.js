@@ -1,4 +1,8 @@
-import { SigningDeferredError, WithdrawalRefusedError } from '../../chains/chainGateway.js';
+import {
+  ChainNodeError,
+  SigningDeferredError,
+  WithdrawalRefusedError,
+} from '../../chains/chainGateway.js';
 import { runTransferTransaction } from '../runTransferTransaction.js';
 import { lockTransfer } from '../transferRepository.js';
 import {
@@ -55,7 +59,8 @@ export async function signWithdrawals(context, { gateway, network }) {
     try {
       await signWithdrawal(context, gateway, withdrawal);
     } catch (error) {
-      if (error instanceof SigningDeferredError) {
+      // A node error can be specific to one withdrawal, so it must not stop the others.
+      if (error instanceof SigningDeferredError || error instanceof ChainNodeError) {
         delayMessagesByAsset.set(
           withdrawal.asset,
           `Withdrawals of asset=${withdrawal.asset} on network=${network.code} are delayed. ${error.message}.`,

@@ -2,13 +2,14 @@ import { ChainNodeError } from '../../chains/chainGateway.js';
 import { startPeriodicTask } from '../../jobs/startPeriodicTask.js';
 import { createNetworkPoller } from './createNetworkPoller.js';
 import { createSyncLock } from './createSyncLock.js';
+import { verifyGateway } from './verifyGateway.js';
 
 const LOCK_RETRY_INTERVAL_MS = 1000;
 
 // An unreachable node must not stop trading; its poller verifies it once it answers.
-async function verifyReachableNode(gateway) {
+async function verifyIfReachable(pool, gateway, networkCode) {
   try {
-    await gateway.verifyNode?.();
+    await verifyGateway(pool, gateway, networkCode);
   } catch (error) {
     if (!(error instanceof ChainNodeError)) {
       throw error;
@@ -18,14 +19,16 @@ async function verifyReachableNode(gateway) {
 
 /** Starts polling every configured network. Resolves with an async function that stops it. */
 export async function startChainSync(context) {
-  const { logger, chainGateways } = context;
-  const gateways = Object.values(chainGateways);
-  await Promise.all(gateways.map(verifyReachableNode));
+  const { pool, logger, chainGateways } = context;
+  const gatewayEntries = Object.entries(chainGateways);
+  await Promise.all(
+    gatewayEntries.map(([networkCode, gateway]) => verifyIfReachable(pool, gateway, networkCode)),
+  );
 
   const lock = createSyncLock(context);
   await lock.tryAcquire();
   const stopFunctions = [startPeriodicTask(logger, LOCK_RETRY_INTERVAL_MS, lock.tryAcquire)];
-  for (const [networkCode, { pollIntervalMs }] of Object.entries(chainGateways)) {
+  for (const [networkCode, { pollIntervalMs }] of gatewayEntries) {
     const pollNetwork = createNetworkPoller(context, networkCode);
     stopFunctions.push(
       startPeriodicTask(logger, pollIntervalMs, async () => {
@@ -39,6 +42,6 @@ export async function startChainSync(context) {
   return async function stopChainSync() {
     await Promise.all(stopFunctions.map((stopTask) => stopTask()));
     await lock.release();
-    await Promise.all(gateways.map((gateway) => gateway.close?.()));
+    await Promise.all(gatewayEntries.map(([, gateway]) => gateway.close?.()));
   };
 }

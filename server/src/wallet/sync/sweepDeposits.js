@@ -1,5 +1,9 @@
 import { Decimal } from '@daric/trading-rules/decimal';
-import { SigningDeferredError, WithdrawalRefusedError } from '../../chains/chainGateway.js';
+import {
+  ChainNodeError,
+  SigningDeferredError,
+  WithdrawalRefusedError,
+} from '../../chains/chainGateway.js';
 import { getFinalHeight } from './confirmations.js';
 import { insertOutgoingTransaction, listPendingVersions } from './outgoingTransactionRepository.js';
 import { setAlert } from './setAlert.js';
@@ -7,8 +11,12 @@ import { finishSweep, listDueSweeps, scheduleSweep } from './sweepRepository.js'
 
 const MAX_SWEEPS_PER_POLL = 20;
 const RETRY_DELAY_MS = 60_000;
+const RETRYABLE_ERRORS = [SigningDeferredError, WithdrawalRefusedError, ChainNodeError];
 
 async function sweepSource({ pool, clock }, { gateway, network, tipHeight }, source) {
+  if (!gateway.supportsAsset(source.asset)) {
+    throw new SigningDeferredError(`asset=${source.asset} is no longer configured`);
+  }
   // Only final funds are swept: a reorganization would leave a larger sweep unpayable.
   const amount = await gateway.sweeper.getAddressBalance({
     ...source,
@@ -45,7 +53,7 @@ export async function sweepDeposits(context, chain) {
       await sweepSource(context, chain, source);
       await setAlert(context, alertKey, null);
     } catch (error) {
-      if (!(error instanceof SigningDeferredError || error instanceof WithdrawalRefusedError)) {
+      if (!RETRYABLE_ERRORS.some((errorClass) => error instanceof errorClass)) {
         throw error;
       }
       await scheduleSweep(context.pool, source, new Date(now.getTime() + RETRY_DELAY_MS));

@@ -76,6 +76,19 @@ async function prepareVersion(
   return replacement;
 }
 
+/** Returns the node's refusal, or null. A refusal proves nothing: another node may hold the transaction. */
+async function tryBroadcast(gateway, version) {
+  try {
+    await gateway.broadcastTransaction(version);
+    return null;
+  } catch (error) {
+    if (error instanceof ChainNodeError) {
+      return error;
+    }
+    throw error;
+  }
+}
+
 /** Advances one transaction. Returns a description if it is stuck, or else null. */
 async function trackTransaction(context, chain, transaction) {
   const { gateway, network, tipHeight } = chain;
@@ -91,24 +104,19 @@ async function trackTransaction(context, chain, transaction) {
   }
 
   const version = await prepareVersion(context, chain, transaction);
-  await reportProgress(context, transaction, { txHash: version.txHash, confirmations: 0 });
-  let broadcastResult = 'The node accepted it';
-  try {
-    await gateway.broadcastTransaction(version);
-  } catch (error) {
-    // A refusal proves nothing, because another node may hold the transaction. It stays pending.
-    if (!(error instanceof ChainNodeError)) {
-      throw error;
-    }
-    broadcastResult = error.message;
-  }
+  const refusal = await tryBroadcast(gateway, version);
+  // The trader keeps seeing the previous hash until the node accepts a replacement.
+  await reportProgress(context, transaction, {
+    txHash: refusal ? null : version.txHash,
+    confirmations: 0,
+  });
   const isStuck = hasElapsed(STUCK_ALERT_DELAY, {
     since: transaction.createdAt,
     now: context.clock.now(),
     network,
   });
   return isStuck
-    ? `Outgoing transaction id=${transaction.id} on network=${network.code} is unmined since createdAt=${transaction.createdAt}. ${broadcastResult}.`
+    ? `Outgoing transaction id=${transaction.id} on network=${network.code} is unmined since createdAt=${transaction.createdAt}. ${refusal?.message ?? 'The node accepted it'}.`
     : null;
 }
 

@@ -55,22 +55,14 @@ export function markWithdrawalUnsent(client, id) {
   );
 }
 
-/** Returns null if nothing changed. */
+/** A null `txHash` keeps the stored one. Returns null if nothing changed. */
 export function updateWithdrawalProgress(client, { id, txHash, confirmations }) {
   return queryRow(
     client,
-    `UPDATE transfers SET tx_hash = $2, confirmations = $3
-     WHERE id = $1 AND status = 'confirming' AND (tx_hash, confirmations) <> ($2, $3) RETURNING ${TRANSFER_COLUMNS}`,
+    `UPDATE transfers SET tx_hash = coalesce($2, tx_hash), confirmations = $3
+     WHERE id = $1 AND status = 'confirming' AND (tx_hash, confirmations) <> (coalesce($2, tx_hash), $3)
+     RETURNING ${TRANSFER_COLUMNS}`,
     [id, txHash, confirmations],
-  );
-}
-
-/** Lists the funds that unfinished withdrawals lock, per account and asset. */
-export function listWithdrawalLocks(db) {
-  return queryRows(
-    db,
-    `SELECT account_id, asset, sum(amount + fee) AS amount FROM transfers
-     WHERE type = 'withdrawal' AND status IN ('pending', 'confirming') GROUP BY account_id, asset`,
   );
 }
 
