@@ -31,7 +31,8 @@ export default defineConfig({
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 20_000,
-    launchOptions: getBrowserLocation(),
+    // Without a GPU, emulating one costs more than software compositing.
+    launchOptions: { ...getBrowserLocation(), args: ['--disable-gpu'] },
     screenshot: 'only-on-failure',
   },
   projects: [
@@ -41,7 +42,11 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.js',
       timeout: 300_000,
-      use: { deviceScaleFactor: 2, isSimulationEnabled: true },
+      use: {
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+        contextOptions: { reducedMotion: 'reduce' },
+        isSimulationEnabled: true,
+      },
     },
   ],
 });

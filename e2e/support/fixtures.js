@@ -1,23 +1,14 @@
-import { once } from 'node:events';
-import net from 'node:net';
 import { test as baseTest, expect } from '@playwright/test';
 import { preview } from 'vite';
 import { createApiProxy } from '../../dev/preview/vite.config.mjs';
 import { createDevServer } from '../../server/dev/createDevServer.js';
 import { dropDatabase } from '../../server/dev/database.js';
+import { findFreePort } from '../../server/test/support/findFreePort.js';
 import { createTestConfig } from '../../server/test/support/startTestServer.js';
 
 export { expect };
 
 export const TEST_PIN = '135790';
-
-async function findFreePort() {
-  const listener = net.createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
 
 function createApiClient(serverUrl, token) {
   async function sendRequest(method, path, body) {
