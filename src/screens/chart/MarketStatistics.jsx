@@ -1,9 +1,11 @@
 import { countDecimalPlaces, Decimal } from '@daric/trading-rules/decimal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTicker } from '../../hooks/useMarketData';
+import { selectTrades } from '../../store/marketDataSlice';
 import { GUTTER } from '../../theme';
 import { getSignColor } from '../../utils/numberFormatters';
 
@@ -20,18 +22,25 @@ function Statistic({ label, value, align }) {
   );
 }
 
+/** A trade arrives up to a second before its ticker. Taking the newer one agrees with the last candle. */
+function useLastPrice(symbol, ticker) {
+  const trade = useSelector((state) => selectTrades(state, symbol)?.[0]);
+  return trade && trade.createdAt > ticker.updatedAt ? trade.price : ticker.lastPrice;
+}
+
 /** The last price with its 24 h change, range and volume. */
 export function MarketStatistics({ market }) {
   const { t } = useTranslation();
   const { formatCompact, formatNumber, formatPercent, formatPrice } = useFormatters();
   const ticker = useTicker(market.symbol) ?? {};
-  const change = ticker.lastPrice && Decimal(ticker.lastPrice).minus(ticker.openPrice);
+  const lastPrice = useLastPrice(market.symbol, ticker);
+  const change = ticker.openPrice && Decimal(lastPrice).minus(ticker.openPrice);
 
   return (
     <View style={styles.container}>
       <View>
         <AppText variant="display" isNumeric>
-          {formatPrice(ticker.lastPrice, market)}
+          {formatPrice(lastPrice, market)}
         </AppText>
         {change && (
           <AppText variant="footnote" weight="semibold" color={getSignColor(change)} isNumeric>
@@ -39,7 +48,7 @@ export function MarketStatistics({ market }) {
               decimals: countDecimalPlaces(market.tickSize),
               isSigned: true,
             })}{' '}
-            ({formatPercent(ticker.changePct)})
+            ({formatPercent(change.times(100).div(ticker.openPrice))})
           </AppText>
         )}
         {market.kind === 'futures' && (

@@ -7,8 +7,8 @@ import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from '../../../theme';
 import { CHART_HEIGHT, isRisingCandle, VOLUME_BASELINE_Y, VOLUME_PANE_HEIGHT } from './chartLayout';
 import { listTimeTicks } from './timeTicks';
 
-// Room to the right of the newest candle for half of its time label.
-const LABEL_OVERHANG = 40;
+// Room to the right of the newest candle for its fill marker and time label.
+const RIGHT_OVERHANG = 8;
 const BODY_WIDTH_RATIO = 0.7;
 const MARKER_RADIUS = 7;
 const MARKER_OFFSET = MARKER_RADIUS + 4;
@@ -98,7 +98,7 @@ export const CandleDrawing = memo(function CandleDrawing({
   const { formatDate, formatTime } = useFormatters();
   const { drawnCandles, candleWidth, indicatorLines } = layout;
   return (
-    <Svg width={drawnCandles.length * candleWidth + LABEL_OVERHANG} height={CHART_HEIGHT}>
+    <Svg width={drawnCandles.length * candleWidth + RIGHT_OVERHANG} height={CHART_HEIGHT}>
       <CandlePaths layout={layout} isRising color={colors.chartUp} />
       <CandlePaths layout={layout} isRising={false} color={colors.chartDown} />
       {indicatorLines.map((line) => (

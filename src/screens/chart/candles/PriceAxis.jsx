@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RADII, useTheme } from '../../../theme';
-import { PRICE_PANE_HEIGHT, TAG_HEIGHT, VOLUME_BASELINE_Y } from './chartLayout';
+import { PRICE_PANE_HEIGHT, TAG_HEIGHT } from './chartLayout';
 
 const CHARACTER_WIDTH = 6.8;
-const AXIS_PADDING = 14;
+const AXIS_PADDING = 18;
+
+// Keeps the fill marker of the newest candle clear of the axis, which covers the drawing.
+const PLOT_MARGIN = 8;
 
 export const getAxisWidth = (priceLabel) =>
   Math.round(priceLabel.length * CHARACTER_WIDTH + AXIS_PADDING);
@@ -53,7 +56,9 @@ export function PriceAxis({ layout, market, lastPrice, plotWidth, children }) {
   const { priceTicks, getY } = layout;
   const lastPriceTop = getTagTop(getY(lastPrice));
   return (
-    <View style={[styles.axis, { left: plotWidth, backgroundColor: colors.background }]}>
+    <View
+      style={[styles.axis, { left: plotWidth + PLOT_MARGIN, backgroundColor: colors.background }]}
+    >
       {priceTicks
         .filter((price) => Math.abs(getTagTop(getY(price)) - lastPriceTop) > TAG_HEIGHT - 4)
         .map((price) => (
@@ -65,7 +70,7 @@ export function PriceAxis({ layout, market, lastPrice, plotWidth, children }) {
 }
 
 const styles = StyleSheet.create({
-  axis: { position: 'absolute', top: 0, right: 0, height: VOLUME_BASELINE_Y },
+  axis: { position: 'absolute', top: 0, right: 0, bottom: 0 },
   gridLine: { position: 'absolute', height: 1 },
   label: {
     position: 'absolute',
