@@ -1,8 +1,19 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, openTab, test } from '../support/fixtures.js';
-import { dragHorizontally, getCandleChart, openFullChart } from '../support/markets.js';
+import {
+  dragHorizontally,
+  getCandleChart,
+  getMarketRow,
+  openFullChart,
+} from '../support/markets.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
-import { captureAtBothWidths, getButton, getScaledPrice, placeOrder } from '../support/trading.js';
+import {
+  captureAtBothWidths,
+  getButton,
+  getInput,
+  getScaledPrice,
+  placeOrder,
+} from '../support/trading.js';
 
 const FUNDED_USER = { balances: { USDT: '9000' } };
 
@@ -85,7 +96,7 @@ test('futures chart with a position', async ({ page, signInTrader }) => {
   await captureScreen(page, 'chart-futures');
 });
 
-test('chart while loading, after a failure and without trades', async ({ page }) => {
+test('chart while loading and after a failure', async ({ page }) => {
   await openAsVisitor(page);
   await openTab(page, 'Trade');
   await openFullChart(page);
@@ -93,14 +104,27 @@ test('chart while loading, after a failure and without trades', async ({ page })
   await page.route(/interval=5m/, (route) =>
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),
   );
-  await page.route(/interval=4h/, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
 
   await selectRadio(page, '1m');
   await captureScreen(page, 'chart-loading');
   await selectRadio(page, '5m');
   await captureScreen(page, 'chart-error');
-  await selectRadio(page, '4h');
+});
+
+test('chart of a market without trades', async ({ page, server }) => {
+  await server.api.post('/dev/markets', {
+    base: 'NOVA',
+    tickSize: '0.01',
+    stepSize: '0.001',
+    minNotional: '5',
+    maxLeverage: 20,
+  });
+  await openAsVisitor(page);
+  await getInput(page, 'Search coins').fill('nova');
+  await captureScreen(page, 'markets-untraded');
+  await getMarketRow(page, 'NOVA/USDT').click();
+  await captureScreen(page, 'markets-empty-book');
+  await getButton(page, 'Open the full chart').click();
+  await expect(page.getByText('No chart yet')).toBeVisible();
   await captureScreen(page, 'chart-empty');
 });

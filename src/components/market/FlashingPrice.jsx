@@ -8,9 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ANIMATION_DURATION_MS, RADII, useTheme } from '../../theme';
+import { hasLongPrices } from '../../utils/hasLongPrices';
 import { AppText } from '../AppText';
 
-const MAX_REGULAR_PRICE_LENGTH = 9;
 const FADE_TIMING = { duration: ANIMATION_DURATION_MS };
 
 /** The last price, on a tint that flashes when the price changes. */
@@ -37,7 +37,7 @@ export function FlashingPrice({ market, ticker }) {
     <View>
       <Animated.View style={[styles.flash, { backgroundColor }, flashStyle]} />
       <AppText
-        variant={price.length > MAX_REGULAR_PRICE_LENGTH ? 'caption' : 'label'}
+        variant={hasLongPrices(market) ? 'caption' : 'label'}
         weight="semibold"
         isNumeric
         numberOfLines={1}

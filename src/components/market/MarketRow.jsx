@@ -5,6 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTicker } from '../../hooks/useMarketData';
 import { GUTTER, HEIGHTS, RADII, TONES, useTheme } from '../../theme';
 import { formatPairName } from '../../utils/formatPairName';
+import { hasLongPrices } from '../../utils/hasLongPrices';
 import { getSignColor } from '../../utils/numberFormatters';
 import { AppText } from '../AppText';
 import { CoinIcon } from '../CoinIcon';
@@ -15,10 +16,10 @@ import { MarketSparkline } from './MarketSparkline';
 export const CHANGE_COLUMN_WIDTH = 74;
 export const COLUMN_GAP = 10;
 
-function ChangePill({ label, tone }) {
+function ChangePill({ label, tone, style }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.pill, { backgroundColor: colors[tone.background] }]}>
+    <View style={[styles.pill, { backgroundColor: colors[tone.background] }, style]}>
       <AppText variant="footnote" weight="semibold" color={tone.foreground} isNumeric>
         {label}
       </AppText>
@@ -26,13 +27,24 @@ function ChangePill({ label, tone }) {
   );
 }
 
-/** A market's name, volume, price and change. It selects its own ticker. */
-export const MarketRow = memo(function MarketRow({ market, hasSparkline, onPress, style }) {
+/**
+ * A market's name, volume, price and change. It selects its own ticker.
+ * @param {boolean} [props.isStacked] Puts the change below the price.
+ */
+export const MarketRow = memo(function MarketRow({
+  market,
+  hasSparkline,
+  isStacked,
+  onPress,
+  style,
+}) {
   const { t } = useTranslation();
   const { formatCompact, formatPercent, formatPrice } = useFormatters();
   const ticker = useTicker(market.symbol);
   const isFutures = market.kind === 'futures';
   const isHalted = market.status === 'halted';
+  const isSparklineShown = hasSparkline && !hasLongPrices(market);
+  const changeTone = TONES[getSignColor(ticker?.changePct)] ?? TONES.neutral;
   const change = formatPercent(ticker?.changePct);
   const volume = formatCompact(ticker?.lastPrice && ticker.quoteVolume);
 
@@ -59,24 +71,25 @@ export const MarketRow = memo(function MarketRow({ market, hasSparkline, onPress
           {t('markets.row.volume', { volume })}
         </AppText>
       </View>
-      <View style={styles.trend}>
-        {hasSparkline && (
-          <MarketSparkline
-            symbol={market.symbol}
-            changePct={ticker?.changePct}
-            width={48}
-            height={24}
-          />
-        )}
-        <View style={[styles.price, hasSparkline && styles.alignedPrice]}>
+      {isSparklineShown && (
+        <MarketSparkline
+          symbol={market.symbol}
+          changePct={ticker?.changePct}
+          width={48}
+          height={24}
+          style={styles.sparkline}
+        />
+      )}
+      <View style={isStacked ? styles.stackedFigures : styles.figures}>
+        <View style={isSparklineShown && styles.priceColumn}>
           <FlashingPrice market={market} ticker={ticker} />
         </View>
+        <ChangePill
+          label={isHalted ? t('markets.halted') : change}
+          tone={isHalted ? TONES.accent : changeTone}
+          style={isStacked && styles.stackedPill}
+        />
       </View>
-      {isHalted ? (
-        <ChangePill label={t('markets.halted')} tone={TONES.accent} />
-      ) : (
-        <ChangePill label={change} tone={TONES[getSignColor(ticker?.changePct)] ?? TONES.neutral} />
-      )}
     </Touchable>
   );
 });
@@ -91,9 +104,11 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1, gap: 1, marginRight: -6 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
-  trend: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  price: { alignItems: 'flex-end' },
-  alignedPrice: { minWidth: 80 },
+  sparkline: { marginRight: -6 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
+  stackedFigures: { alignItems: 'flex-end', gap: 2 },
+  priceColumn: { alignItems: 'flex-end', minWidth: 80 },
+  stackedPill: { minHeight: 20, borderRadius: RADII.badge },
   pill: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { selectMarkets } from '../../store/catalogSlice';
 import { selectFavouriteSymbols } from '../../store/favouritesSlice';
 import { createStylesHook, GUTTER } from '../../theme';
@@ -19,6 +20,7 @@ import { MarketRow } from './MarketRow';
 function PairList({ kind, selectedSymbol, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowScreen();
   const markets = useSelector(selectMarkets);
   const favouriteSymbols = useSelector(selectFavouriteSymbols);
   const [searchText, setSearchText] = useState('');
@@ -32,7 +34,7 @@ function PairList({ kind, selectedSymbol, onSelect }) {
 
   const renderItem = ({ item: market }) => (
     <View style={[styles.item, market.symbol === selectedSymbol && styles.selectedItem]}>
-      <MarketRow market={market} style={styles.row} onPress={onSelect} />
+      <MarketRow market={market} isStacked={isNarrow} style={styles.row} onPress={onSelect} />
       <FavouriteButton symbol={market.symbol} size={18} />
     </View>
   );

@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme';
 import { formatMarketQty } from '../../utils/formatMarketQty';
+import { hasLongPrices } from '../../utils/hasLongPrices';
 import { UNKNOWN_VALUE } from '../../utils/numberFormatters';
 import { AppText } from '../AppText';
 import { buildRectanglePath } from '../charts/chartGeometry';
@@ -13,7 +14,6 @@ import { Touchable } from '../Touchable';
 import { BOOK_SIDE_COLORS } from './bookLevels';
 
 const FULL_BAR_WIDTH = 100;
-const MAX_REGULAR_PRICE_LENGTH = 9;
 
 function Cell(textProps) {
   return (
@@ -33,7 +33,7 @@ const LevelRow = memo(function LevelRow({ market, onSelect, style, ...level }) {
   const formatters = useFormatters();
   const price = formatters.formatPrice(level.price, market);
   const qty = formatMarketQty(formatters, level.qty, market);
-  const cellStyle = price.length > MAX_REGULAR_PRICE_LENGTH && styles.condensedCell;
+  const cellStyle = hasLongPrices(market) && styles.condensedCell;
   const cells = (
     <>
       <Cell color={BOOK_SIDE_COLORS[level.side].text} style={cellStyle}>
@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 2,
   },
-  qty: { flexShrink: 1 },
+  qty: { flexShrink: 1, textAlign: 'right' },
   condensedCell: { fontSize: 11, letterSpacing: -0.6 },
 });

@@ -6,7 +6,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useBookQuery, useTicker } from '../../hooks/useMarketData';
+import { hasLongPrices } from '../../utils/hasLongPrices';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
@@ -14,7 +16,6 @@ import { accumulateBook } from './bookLevels';
 import { BookSide } from './BookSide';
 
 const EMPTY_BOOK = { bids: [], asks: [] };
-const MAX_HEADLINE_PRICE_LENGTH = 9;
 const DIRECTION_STYLES = {
   1: { color: 'buy', icon: ArrowUp },
   [-1]: { color: 'sell', icon: ArrowDown },
@@ -30,7 +31,7 @@ function LastPrice({ market, spread }) {
     <View style={styles.lastPrice}>
       <View style={styles.lastPriceRow}>
         <AppText
-          variant={price.length > MAX_HEADLINE_PRICE_LENGTH ? 'footnote' : 'headline'}
+          variant={hasLongPrices(market) ? 'caption' : 'headline'}
           weight="bold"
           color={direction?.color}
           isNumeric
@@ -73,7 +74,8 @@ export const OrderBook = memo(function OrderBook({
   const { bids, asks, maxCumulativeQty } = accumulateBook(book ?? EMPTY_BOOK, levelCount);
   const spread = bids[0] && asks[0] && Decimal(asks[0].price).minus(bids[0].price);
   const Side = book || error ? BookSide : SideSkeleton;
-  const sideProps = { market, rowCount: levelCount, maxCumulativeQty, onSelectLevel };
+  const rowStyle = useIsNarrowScreen() && hasLongPrices(market) && styles.stackedRow;
+  const sideProps = { market, rowCount: levelCount, rowStyle, maxCumulativeQty, onSelectLevel };
 
   return (
     <View role="group" aria-label={t('markets.book.title')} style={style}>
@@ -95,6 +97,7 @@ export const OrderBook = memo(function OrderBook({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: 4, paddingBottom: 3 },
   amountHeader: { flex: 1 },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   lastPrice: { paddingVertical: 3 },
   lastPriceRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   skeleton: { flexGrow: 1, justifyContent: 'space-around' },

@@ -4,20 +4,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText, ChipGroup, Icon, OptionSheet, Touchable } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePreference } from '../../hooks/usePreference';
 import { createStylesHook, GUTTER, HEIGHTS, RADII } from '../../theme';
 import { INDICATORS } from './candles/indicators';
+
+const NARROW_GUTTER = 4;
 
 /** Picks the candle interval and the indicator. Both are stored preferences. */
 export function ChartToolbar() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const paddingHorizontal = useIsNarrowScreen() ? NARROW_GUTTER : GUTTER;
   const [interval, setCandleInterval] = usePreference('candleInterval');
   const [indicator, setIndicator] = usePreference('chartIndicator');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, { paddingHorizontal }]}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <ChipGroup
           label={t('chart.interval')}
@@ -60,8 +64,8 @@ export function ChartToolbar() {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingRight: GUTTER },
-  intervals: { minHeight: HEIGHTS.touchTarget, paddingLeft: GUTTER },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  intervals: { minHeight: HEIGHTS.touchTarget },
   indicatorButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,11 +2,12 @@ import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { api } from '../../api';
 import { ChipGroup, QueryContent, Screen, TextTabs } from '../../components';
 import { MarketRow } from '../../components/market/MarketRow';
 import { useMarkets } from '../../hooks/useCatalog';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenMarket } from '../../hooks/useOpenMarket';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { GUTTER } from '../../theme';
@@ -18,7 +19,6 @@ import { MarketsTopBar } from './MarketsTopBar';
 import { SortHeader } from './SortHeader';
 import { useMarketList } from './useMarketList';
 
-const MIN_SPARKLINE_SCREEN_WIDTH = 360;
 const SPARKLINE_POLLING_INTERVAL_MS = 300_000;
 
 // FlashList's default would scroll after a row that changes its rank.
@@ -61,8 +61,7 @@ export function MarketsScreen() {
   const marketsQuery = useMarkets();
   const list = useMarketList();
   const openMarket = useOpenMarket();
-  const { width, fontScale } = useWindowDimensions();
-  const hasSparklines = width / fontScale >= MIN_SPARKLINE_SCREEN_WIDTH;
+  const hasSparklines = !useIsNarrowScreen();
 
   const sparklinesQuery = api.endpoints.listSparklines.useQuerySubscription(undefined, {
     pollingInterval: useIsFocused() ? SPARKLINE_POLLING_INTERVAL_MS : 0,
