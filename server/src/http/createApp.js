@@ -34,6 +34,8 @@ export function createApp({ config, logger, services, handlers, routers }) {
 
   async function authenticateRequest(request, response, next) {
     request.session = await services.auth.authenticate(request.headers.authorization);
+    // The iOS URL cache would otherwise keep private responses on disk after sign-out.
+    response.setHeader('Cache-Control', 'no-store');
     next();
   }
 
