@@ -16,7 +16,10 @@ CREATE TABLE support_requests (
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'awaiting_user', 'resolved')),
   status_changed_at timestamptz NOT NULL,
   queue_sequence bigint NOT NULL DEFAULT nextval('support_queue_sequence'),
+  -- Copied from the newest message: joined to support_messages, a list is planned as a full scan.
   last_message_id bigint,
+  last_message_text text,
+  last_message_at timestamptz,
   last_read_message_id bigint NOT NULL DEFAULT 0,
   last_emailed_message_id bigint NOT NULL DEFAULT 0,
   unread_count integer NOT NULL DEFAULT 0,

@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
-import { cleanEnv, str } from 'envalid';
 import pg from 'pg';
 import { createStaffService } from '../agent-console/staff/staffService.js';
 import { systemClock } from '../clock.js';
 import { getConnectionOptions } from '../db/pool.js';
+import { loadCliConfig } from '../productionConfig.js';
 
 const USAGE = `Usage: npm run create-agent -- --email <address> [--name <name>] [--role agent|admin]
        npm run create-agent -- --email <address> --disable`;
@@ -15,8 +15,7 @@ const OPTIONS = {
   disable: { type: 'boolean' },
 };
 
-const { DATABASE_URL } = cleanEnv(process.env, { DATABASE_URL: str() });
-const pool = new pg.Pool(getConnectionOptions({ databaseUrl: DATABASE_URL }));
+const pool = new pg.Pool(getConnectionOptions(loadCliConfig(process.env)));
 const staffService = createStaffService({ pool, clock: systemClock });
 
 try {

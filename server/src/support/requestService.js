@@ -22,11 +22,22 @@ export function createRequestService({ pool, clock, messageBus, services }) {
     return request;
   }
 
+  /** Returns the order or transfer that `reference` names, or throws 404 unless it is the trader's own. */
+  const getReferencedEntity = (userId, { type, id }) =>
+    type === 'order'
+      ? services.orders.getOrder(userId, id)
+      : services.wallet.getTransfer(userId, id);
+
   return {
+    getReferencedEntity,
+
     async createRequest({ userId, clientRequestId = randomUUID(), attachments = [], ...fields }) {
       assertHasText('subject', fields.subject);
       assertHasText('description', fields.description);
       assertAttachmentCount(attachments);
+      if (fields.reference) {
+        await getReferencedEntity(userId, fields.reference);
+      }
       const description = fields.description.trim();
       const createdAt = clock.now();
 

@@ -1,13 +1,9 @@
 import { queryRow, queryRows } from '../db/queries.js';
 
 const REQUEST_COLUMNS = `
-  requests.id, user_id, category, subject, description, requests.attachments, reference, status,
-  channel_id, unread_count, status_changed_at, requests.created_at, last_message_id,
-  left(last_message.text, 200) AS last_message_text, last_message.created_at AS last_message_at`;
-
-const REQUEST_SOURCE = `
-  support_requests AS requests JOIN support_messages AS last_message
-  ON last_message.request_id = requests.id AND last_message.id = last_message_id`;
+  support_requests.id, user_id, category, subject, description, attachments, reference, status,
+  channel_id, unread_count, status_changed_at, last_message_id, last_message_text, last_message_at,
+  support_requests.created_at`;
 
 const MESSAGE_COLUMNS =
   'id, request_id, client_message_id, sender, agent_name, text, attachments, created_at';
@@ -35,15 +31,13 @@ export async function insertRequest(db, request) {
 }
 
 export function findRequest(db, requestId) {
-  return queryRow(db, `SELECT ${REQUEST_COLUMNS} FROM ${REQUEST_SOURCE} WHERE requests.id = $1`, [
-    requestId,
-  ]);
+  return queryRow(db, `SELECT ${REQUEST_COLUMNS} FROM support_requests WHERE id = $1`, [requestId]);
 }
 
 export function findRequestByClientId(db, userId, clientRequestId) {
   return queryRow(
     db,
-    `SELECT ${REQUEST_COLUMNS} FROM ${REQUEST_SOURCE} WHERE user_id = $1 AND client_request_id = $2`,
+    `SELECT ${REQUEST_COLUMNS} FROM support_requests WHERE user_id = $1 AND client_request_id = $2`,
     [userId, clientRequestId],
   );
 }
@@ -60,7 +54,7 @@ export function lockRequest(client, requestId) {
 export function listRequestsOfUser(db, { userId, cursor, limit }) {
   return queryRows(
     db,
-    `SELECT ${REQUEST_COLUMNS} FROM ${REQUEST_SOURCE}
+    `SELECT ${REQUEST_COLUMNS} FROM support_requests
      WHERE user_id = $1 AND ($2::bigint IS NULL OR last_message_id < $2)
      ORDER BY last_message_id DESC LIMIT $3`,
     [userId, cursor, limit],
@@ -73,7 +67,7 @@ export function listRequestsByStatus(db, { status, cursor, limit }) {
   return queryRows(
     db,
     `SELECT ${REQUEST_COLUMNS}, queue_sequence, email
-     FROM ${REQUEST_SOURCE} JOIN users ON users.id = user_id
+     FROM support_requests JOIN users ON users.id = user_id
      WHERE status = $1 AND ($2::bigint IS NULL OR queue_sequence ${comparison} $2)
      ORDER BY queue_sequence ${direction} LIMIT $3`,
     [status, cursor, limit],
@@ -151,7 +145,8 @@ export function insertMessage(db, message) {
        VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${MESSAGE_COLUMNS}
      ), updated_request AS (
        UPDATE support_requests
-       SET last_message_id = message.id, unread_count = unread_count + (sender = 'agent')::integer
+       SET last_message_id = message.id, last_message_text = left(message.text, 200),
+         last_message_at = message.created_at, unread_count = unread_count + (sender = 'agent')::integer
        FROM message WHERE support_requests.id = message.request_id
      )
      SELECT * FROM message`,

@@ -178,6 +178,10 @@ tr:has(.row-link):hover {
   user-select: all;
 }
 
+.address {
+  word-break: break-all;
+}
+
 /* Inter's contextual alternates would draw the x of 0x1 as a multiplication sign. */
 .address,
 dialog {

@@ -172,3 +172,34 @@ dialog {
     font-weight: 700;
   }
 }
+
+.tabs {
+  display: flex;
+  gap: 24px;
+  border-bottom: var(--hairline);
+
+  a {
+    position: relative;
+    padding: 10px 0;
+    color: var(--text-muted);
+    font-size: 0.9375rem;
+    font-weight: 500;
+  }
+  a:hover {
+    color: var(--text);
+  }
+  a[aria-current='page'] {
+    color: var(--text);
+    font-weight: 600;
+  }
+  a[aria-current='page']::after {
+    position: absolute;
+    inset: auto 0 -1px;
+    width: 20px;
+    height: 3px;
+    margin-inline: auto;
+    border-radius: var(--radius-round);
+    background: var(--accent);
+    content: '';
+  }
+}

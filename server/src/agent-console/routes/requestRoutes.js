@@ -8,8 +8,6 @@ import { loadTraderOverview } from './traderOverview.js';
 const STATUSES = ['open', 'awaiting_user', 'resolved'];
 const RECENT_TRANSFER_COUNT = 5;
 
-const ignoreNotFound = (error) => (error.status === 404 ? null : Promise.reject(error));
-
 export function createRequestRouter(context) {
   const { services, actions, renderPage } = context;
 
@@ -19,22 +17,13 @@ export function createRequestRouter(context) {
     await renderPage(response, 'inbox', { title: 'Inbox', statuses: STATUSES, status, page });
   }
 
-  /** Returns the order or transfer that a request refers to, or null unless it is the trader's own. */
-  function findReferencedEntity({ userId, reference }) {
-    const lookup =
-      reference.type === 'order'
-        ? services.orders.getOrder(userId, reference.id)
-        : services.wallet.getTransfer(userId, reference.id);
-    return lookup.catch(ignoreNotFound);
-  }
-
   async function showRequest({ params, query }, response) {
     const requestId = parseSerialId(params.id);
     const request = await services.support.getRequest({ requestId });
     const [messages, overview, referencedEntity] = await Promise.all([
       services.support.listMessages({ requestId, ...parsePageQuery(query) }),
       loadTraderOverview(context, request.userId, { limit: RECENT_TRANSFER_COUNT }),
-      request.reference && findReferencedEntity(request),
+      request.reference && services.support.getReferencedEntity(request.userId, request.reference),
     ]);
     const uploads = await services.uploads.listUploadDetails(
       messages.items.flatMap((message) => message.attachments),

@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import AxeBuilder from '@axe-core/playwright';
+import { MAX_UPLOAD_BYTES } from '@daric/trading-rules/uploads';
+import { createTestImage } from '../server/test/support/uploads.js';
+import { confirmAction, signInStaff, test } from './support/console.js';
+import { readEmailCode } from './support/emails.js';
+import { enterPin } from './support/enterPin.js';
+import { expect, getVisibleText, openTab, TEST_PIN } from './support/fixtures.js';
+import { clickButton, fillVerificationForm, openProfile } from './support/profile.js';
+import { seedConsole } from './support/seedConsole.js';
+import {
+  attachFiles,
+  buildPngFile,
+  fillRequestForm,
+  openRequestForm,
+  sendChatMessage,
+} from './support/supportRequests.js';
+import { getInput, selectOrderOption } from './support/trading.js';
+
+const createScreenshot = async (name) =>
+  buildPngFile(name, await createTestImage().png().toBuffer());
+
+test("acceptance check 11: a request appears as open, and an agent's reply shows in its thread live", async ({
+  page,
+  consolePage,
+  server,
+  signInTrader,
+}) => {
+  const subject = '<b>Deposit</b> not showing';
+  await signInStaff(consolePage, server, 'agent@example.com');
+  await signInTrader();
+  await openRequestForm(page);
+  await fillRequestForm(page, { subject, description: 'I sent 500 USDT.' });
+  await attachFiles(page, [await createScreenshot('<i>receipt.png')]);
+  await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await clickButton(page, 'Submit request');
+  await expect(getVisibleText(page, 'Open', { exact: true }).last()).toBeVisible();
+
+  await consolePage.getByRole('link', { name: subject }).click();
+  await expect(consolePage.getByText('<i>receipt.png')).toBeVisible();
+  await consolePage.getByLabel('Reply').fill('We can see your deposit.');
+  await clickButton(consolePage, 'Send reply');
+  await expect(getVisibleText(page, 'We can see your deposit.')).toBeVisible();
+  await expect(getVisibleText(page, 'Awaiting your reply')).toBeVisible();
+
+  await sendChatMessage(page, 'It has arrived.');
+  await expect(consolePage.getByText('It has arrived.')).toBeVisible();
+});
+
+test('a new trader signs up, is approved in the console and makes a first trade', async ({
+  page,
+  consolePage,
+  server,
+}) => {
+  const email = `${randomUUID()}@example.com`;
+
+  await test.step('sign up', async () => {
+    await page.goto('/');
+    await page.getByLabel('E-mail address').fill(email);
+    const { code } = await readEmailCode(server, email, () => clickButton(page, 'Continue'));
+    await page.getByLabel('6-digit code').fill(code);
+    await enterPin(page, TEST_PIN);
+    await enterPin(page, TEST_PIN);
+    await page.getByRole('checkbox').click();
+    await clickButton(page, 'Finish setup');
+  });
+
+  await test.step('submit the verification', async () => {
+    await openProfile(page);
+    await clickButton(page, /Not verified/);
+    await clickButton(page, 'Start verification');
+    await fillVerificationForm(page);
+    await clickButton(page, 'Submit for review');
+    await expect(getVisibleText(page, "We're checking your details")).toBeVisible();
+  });
+
+  await test.step('approve it in the console', async () => {
+    await signInStaff(consolePage, server, 'agent@example.com');
+    await consolePage.getByRole('link', { name: 'Verifications' }).click();
+    await consolePage.getByRole('row', { name: email }).getByRole('link').click();
+    await confirmAction(consolePage, 'Approve');
+    await clickButton(page, 'Start trading');
+  });
+
+  await test.step('deposit 100 USDT from the order form', async () => {
+    await openTab(page, 'Trade');
+    await selectOrderOption(page, 'Market');
+    await getInput(page, 'Total (USDT)').fill('50');
+    await clickButton(page, 'Deposit USDT');
+    await clickButton(page, /ERC20/);
+    const address = (await page.getByText(/^0x\w{4} /).textContent()).replaceAll(' ', '');
+    await server.api.post('/dev/deposits', {
+      asset: 'USDT',
+      network: 'ERC20',
+      address,
+      amount: '100',
+    });
+    await clickButton(page, 'Back');
+    await expect(getVisibleText(page, '100.00 USDT').first()).toBeVisible();
+  });
+
+  await test.step('buy BTC for 50 USDT', async () => {
+    await clickButton(page, 'Buy BTC');
+    await clickButton(page.getByRole('dialog'), /^Confirm/);
+    await expect(getVisibleText(page, 'Order filled').first()).toBeVisible();
+  });
+});
+
+test('a file that is no image, an oversized file and a fourth screenshot are each refused', async ({
+  page,
+  signInTrader,
+}) => {
+  await signInTrader();
+  await openRequestForm(page);
+  await attachFiles(page, [
+    buildPngFile('notes.png', Buffer.from('Plain text')),
+    buildPngFile('huge.png', Buffer.alloc(MAX_UPLOAD_BYTES + 1)),
+    await createScreenshot('third.png'),
+    await createScreenshot('fourth.png'),
+  ]);
+
+  const alert = page.getByRole('alert');
+  await expect(alert).toContainText("notes.png: That file isn't a picture we can read.");
+  await expect(alert).toContainText('huge.png: This file is larger than 10 MB.');
+  await expect(alert).toContainText('You can attach up to 3 screenshots.');
+});
+
+test('no console page has a serious axe-core violation in either theme', async ({
+  consolePage: page,
+  server,
+  signInTrader,
+}) => {
+  test.slow();
+  async function expectNoSeriousViolations(path) {
+    await page.goto(path);
+    await expect(page.getByText('Something went wrong')).toBeHidden();
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      // Legacy mode skips a second page per analysis, which only iframes need.
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      const findings = violations
+        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+      expect.soft(findings, `path=${path} colorScheme=${colorScheme}`).toEqual([]);
+    }
+  }
+
+  const pathsByName = await seedConsole(server, signInTrader);
+  await expectNoSeriousViolations('/console/sign-in');
+  await signInStaff(page, server, 'admin@example.com');
+  for (const path of Object.values(pathsByName)) {
+    await expectNoSeriousViolations(path);
+  }
+});
