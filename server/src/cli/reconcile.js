@@ -1,12 +1,10 @@
-import { cleanEnv, str } from 'envalid';
 import { createPool } from '../db/pool.js';
 import { reconcileLedger } from '../ledger/reconcileLedger.js';
 import { createLogger } from '../logger.js';
+import { loadCliConfig } from '../productionConfig.js';
 
-const { DATABASE_URL: databaseUrl } = cleanEnv(process.env, {
-  DATABASE_URL: str({ desc: 'PostgreSQL connection URL' }),
-});
-const pool = createPool({ databaseUrl }, createLogger({ logLevel: 'warn' }));
+const config = loadCliConfig(process.env);
+const pool = createPool(config, createLogger(config));
 const { isBalanced, discrepancies } = await reconcileLedger(pool).finally(() => pool.end());
 
 if (isBalanced) {

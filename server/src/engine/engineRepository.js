@@ -30,10 +30,12 @@ export async function getLastSerials(db) {
 
 /** Lists the last trade price of each spot market that has one. */
 export function listLastPrices(db) {
+  // With `=`, the planner may scan all trades by id for a market that has none.
   return queryRows(
     db,
     `SELECT markets.symbol, price FROM markets, LATERAL (
-       SELECT price FROM trades WHERE symbol = markets.symbol ORDER BY id DESC LIMIT 1
+       SELECT price FROM trades WHERE symbol BETWEEN markets.symbol AND markets.symbol
+       ORDER BY symbol DESC, id DESC LIMIT 1
      ) AS last_trade
      WHERE kind = 'spot'`,
   );

@@ -133,6 +133,35 @@ describe('futures market maker', () => {
     expect((await getBook(getServer(), symbol)).bids).toEqual([['63987.2', '0.5']]);
   });
 
+  test('offers only what its USDT can both hedge and margin', async () => {
+    const { symbol } = await createFixture();
+    await execute('transferFunds', {
+      fromAccountId: MARKET_MAKER_ID,
+      toAccountId: SYSTEM_ACCOUNT_IDS.external,
+      asset: 'USDT',
+      amount: Decimal(await getMarketMakerBalance('USDT'))
+        .minus('64012.8')
+        .toString(),
+      type: 'allocation',
+    });
+
+    expect((await getBook(getServer(), symbol)).asks).toEqual([['64012.8', '0.5']]);
+  });
+
+  test('unwinds its hedge when it is auto-deleveraged', async () => {
+    const { base, createTrader, movePrice } = await createFixture({ gridSpacing: '0.01' });
+    const trader = await createTrader('10000');
+    await trader.placeBuy({ qty: '1', leverage: 20 });
+    const [position] = await trader.listOpenPositions();
+
+    await movePrice('50000');
+
+    expect(await trader.getPosition(position)).toMatchObject({
+      exitPrice: position.bankruptcyPrice,
+    });
+    expect(await getMarketMakerBalance(base)).toBe('39062.5');
+  });
+
   test('pays a loss beyond its margin in full', async () => {
     const { createTrader, movePrice } = await createFixture({ gridSpacing: '0.01' });
     const trader = await createTrader('10000');
