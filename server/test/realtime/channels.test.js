@@ -1,4 +1,6 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import supertest from 'supertest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { createDevServer } from '../../dev/createDevServer.js';
 import { publishUserEvents } from '../../src/messaging/userEvents.js';
 import { connectTestSocket } from '../support/connectTestSocket.js';
 import { createSpotMarketFixture } from '../support/spotMarketFixture.js';
@@ -185,4 +187,22 @@ describe('private channels', () => {
 
     expect(socket.listFrames('error')).toMatchObject([{ code: 'unknown_channel', channel }]);
   });
+});
+
+test('a second server on the same message bus serves market data without running the engine', async () => {
+  const { symbol, executeTrade, placeLimitOrder } = await createSpotMarketFixture(server);
+  const { config, clock, messageBus } = server;
+  const secondServer = await createDevServer({ config: { ...config, port: 0 }, clock, messageBus });
+  const url = `http://127.0.0.1:${await secondServer.start()}`;
+  onTestFinished(() => secondServer.stop());
+  const socket = await connectTestSocket({ url });
+  await socket.subscribe('ticker');
+
+  await executeTrade('100');
+  await placeLimitOrder('buy', '99');
+
+  const ticker = await socket.waitForFrame((frame) => frame.symbol === symbol && frame.lastPrice);
+  const { body: book } = await supertest(url).get(`/markets/${symbol}/book`).expect(200);
+  expect(ticker.lastPrice).toBe('100');
+  expect(book.bids).toEqual([['99', '1']]);
 });
