@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../../api';
 import { ScrollBody } from '../../components';
 import { ROUTES } from '../../navigation/routeNames';
 import { useServices } from '../../services/ServicesContext';
+import { selectIsSignedIn } from '../../store/sessionSlice';
 import { ConvertActions } from './ConvertActions';
 import { ConvertBenefits } from './ConvertBenefits';
 import { ConvertFields } from './ConvertFields';
@@ -14,12 +15,12 @@ import { RecentConversions } from './RecentConversions';
 import { useConvertForm } from './useConvertForm';
 import { useQuoteFlow } from './useQuoteFlow';
 
-function ConvertForm({ initialPair }) {
+function ConvertForm(routePair) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const flow = useQuoteFlow();
-  const form = useConvertForm(initialPair, flow.discardQuote);
+  const form = useConvertForm(routePair);
+  const flow = useQuoteFlow(form.values);
 
   function handleGetQuote() {
     Keyboard.dismiss();
@@ -76,9 +77,10 @@ function ConvertForm({ initialPair }) {
   );
 }
 
-/** The Convert half of the Trade tab. A change of `fromAsset` or `toAsset` starts a new form. */
+/** The Convert half of the Trade tab. The props are the route's params. Signing out clears the form. */
 export function ConvertPanel({ fromAsset, toAsset }) {
-  return <ConvertForm key={`${fromAsset}/${toAsset}`} initialPair={{ fromAsset, toAsset }} />;
+  const isSignedIn = useSelector(selectIsSignedIn);
+  return <ConvertForm key={isSignedIn} fromAsset={fromAsset} toAsset={toAsset} />;
 }
 
 const styles = StyleSheet.create({ content: { gap: 14 } });

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../dev/fakes/createFakeApi';
 import { createList, createMarketState, MARKET_ROUTES } from '../../../test/marketFixtures';
@@ -10,6 +11,10 @@ const SERVER_TIME_MS = Date.parse('2026-03-31T09:41:00Z');
 
 beforeEach(() => jest.useFakeTimers({ now: SERVER_TIME_MS }));
 afterEach(() => jest.useRealTimers());
+
+function ConvertRoute() {
+  return <ConvertPanel {...useRoute().params} />;
+}
 
 function renderPanel({ pair = { fromAsset: 'USDT', toAsset: 'XRP' }, routes, ...options } = {}) {
   let quoteCount = 0;
@@ -25,7 +30,8 @@ function renderPanel({ pair = { fromAsset: 'USDT', toAsset: 'XRP' }, routes, ...
       expiresInMs: 10_000,
     };
   }
-  return renderWithProviders(<ConvertPanel {...pair} />, {
+  return renderWithProviders(<ConvertRoute />, {
+    params: pair,
     preloadedState: createMarketState(),
     routes: {
       ...MARKET_ROUTES,

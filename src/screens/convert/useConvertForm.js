@@ -1,4 +1,5 @@
 import { countDecimalPlaces, Decimal } from '@daric/trading-rules/decimal';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBalance } from '../../hooks/useBalance';
@@ -6,11 +7,10 @@ import { useAsset } from '../../hooks/useCatalog';
 
 const getDefaultCounterpart = (asset) => (asset === 'USDT' ? 'BTC' : 'USDT');
 
-function createInitialValues({ toAsset, fromAsset = getDefaultCounterpart(toAsset) }) {
+function completePair({ toAsset, fromAsset = getDefaultCounterpart(toAsset) }) {
   return {
     fromAsset,
     toAsset: toAsset && toAsset !== fromAsset ? toAsset : getDefaultCounterpart(fromAsset),
-    fromAmount: '',
   };
 }
 
@@ -31,26 +31,24 @@ function useAmountError({ fromAsset, fromAmount }) {
   return undefined;
 }
 
-/** Holds the pair and the amount. `values` is the body of a quote request; each edit calls `onEdit`. */
-export function useConvertForm(initialPair, onEdit) {
-  const [values, setValues] = useState(() => createInitialValues(initialPair));
+/** Holds the amount, and keeps the pair in the route's params. `values` is the body of a quote request. */
+export function useConvertForm(routePair) {
+  const navigation = useNavigation();
+  const [fromAmount, setFromAmount] = useState('');
+  const { fromAsset, toAsset } = completePair(routePair);
+  const values = { fromAsset, toAsset, fromAmount };
   const amountError = useAmountError(values);
-  const { fromAsset, toAsset, fromAmount } = values;
 
-  function updateValues(changes) {
-    setValues({ ...values, ...changes });
-    onEdit();
-  }
-
-  const flipPair = () => updateValues({ fromAsset: toAsset, toAsset: fromAsset });
+  const updatePair = (changes) => navigation.setParams({ fromAsset, toAsset, ...changes });
+  const flipPair = () => updatePair({ fromAsset: toAsset, toAsset: fromAsset });
 
   return {
     values,
     amountError,
     isValid: fromAmount !== '' && Decimal(fromAmount).gt(0) && !amountError,
     flipPair,
-    setFromAsset: (asset) => (asset === toAsset ? flipPair() : updateValues({ fromAsset: asset })),
-    setToAsset: (asset) => (asset === fromAsset ? flipPair() : updateValues({ toAsset: asset })),
-    setFromAmount: (amount) => updateValues({ fromAmount: amount }),
+    setFromAsset: (asset) => (asset === toAsset ? flipPair() : updatePair({ fromAsset: asset })),
+    setToAsset: (asset) => (asset === fromAsset ? flipPair() : updatePair({ toAsset: asset })),
+    setFromAmount,
   };
 }

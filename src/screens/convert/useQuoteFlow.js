@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import pick from 'lodash/pick';
-import { useEffect, useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   getErrorCode,
@@ -30,17 +30,19 @@ function getStatus({ liveQuote, expiredQuote, isSubmitted }) {
 }
 
 /**
- * Requests, renews and executes a quote. `status` is one of:
+ * Requests, renews and executes a quote for `request`, and discards it when `request` changes.
+ * `status` is one of:
  * - 'idle': there is no quote.
  * - 'quoted': `quote` can be executed.
  * - 'expired': `quote` has expired and has no replacement yet.
  * - 'requoted': `quote` replaces an expired one, and needs `acceptQuote` before it is executed.
  * - 'submitted': the server may have executed `quote`, so it is retried and never replaced.
  */
-export function useQuoteFlow() {
+export function useQuoteFlow(request) {
   const [createQuote, creation] = useCreateQuoteMutation();
   const [sendExecution, execution] = useExecuteQuoteMutation();
   const [expiredQuote, setExpiredQuote] = useState(null);
+  const [quotedRequest, setQuotedRequest] = useState(null);
   const canRequote = useCanRequote();
 
   const liveQuote = creation.data;
@@ -56,25 +58,29 @@ export function useQuoteFlow() {
 
   const { reset: resetCreation } = creation;
   const { reset: resetExecution } = execution;
-  useEffect(() => {
-    if (hasExpired) {
-      setExpiredQuote(liveQuote);
-      resetCreation();
-      resetExecution();
-    }
-  }, [hasExpired, liveQuote, resetCreation, resetExecution]);
-
-  useEffect(() => {
-    if (expiredQuote && creation.isUninitialized && canRequote) {
-      createQuote({ body: pick(expiredQuote, 'fromAsset', 'toAsset', 'fromAmount') });
-    }
-  }, [expiredQuote, creation.isUninitialized, canRequote, createQuote]);
-
-  function discardQuote() {
-    setExpiredQuote(null);
+  const resetRequests = useCallback(() => {
     resetCreation();
     resetExecution();
-  }
+  }, [resetCreation, resetExecution]);
+
+  const isEdited = quotedRequest !== null && !isEqual(quotedRequest, request);
+  const needsRequote = expiredQuote !== null && creation.isUninitialized && canRequote;
+  useEffect(() => {
+    if (isEdited) {
+      setQuotedRequest(null);
+      setExpiredQuote(null);
+      resetRequests();
+    } else if (hasExpired) {
+      setExpiredQuote(liveQuote);
+      resetRequests();
+    }
+  }, [isEdited, hasExpired, liveQuote, resetRequests]);
+
+  useEffect(() => {
+    if (needsRequote && !isEdited) {
+      createQuote({ body: quotedRequest });
+    }
+  }, [needsRequote, isEdited, quotedRequest, createQuote]);
 
   return {
     status: getStatus({ liveQuote, expiredQuote, isSubmitted }),
@@ -84,10 +90,10 @@ export function useQuoteFlow() {
     isExecuting: execution.isLoading,
     quoteError: creation.error,
     executionError: execution.error,
-    discardQuote,
     acceptQuote: () => setExpiredQuote(null),
     requestQuote(body) {
-      discardQuote();
+      setQuotedRequest(body);
+      setExpiredQuote(null);
       createQuote({ body });
     },
     /** Resolves with `{ data }` or `{ error }`. */

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { captureWithText } from '../support/captureWithText.js';
+import { openTab, test } from '../support/fixtures.js';
+import { openAsVisitor } from '../support/openAsVisitor.js';
+
+const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+/** Stores the snapshots that the trader's balances would have had at the seeded prices. */
+async function backfillSnapshots({ pool }, userId) {
+  await pool.query(
+    `INSERT INTO portfolio_snapshots (user_id, taken_at, last_entry_id, value)
+     SELECT $1, taken_at, (SELECT max(id) FROM ledger_entries WHERE account_id = $1),
+       round(sum(available * coalesce(candle.open, 1)), 8)
+     FROM generate_series(now() - interval '2 days', now(), '15 minutes') AS taken_at
+     JOIN balances ON account_id = $1
+     LEFT JOIN LATERAL (
+       SELECT open FROM candles
+       WHERE symbol = asset || '-USDT' AND interval_minutes = 15 AND open_time <= taken_at
+       ORDER BY open_time DESC LIMIT 1
+     ) AS candle ON true
+     GROUP BY taken_at`,
+    [userId],
+  );
+}
+
+async function createActivity({ api }) {
+  const placeOrder = (order) => api.post('/orders', { clientOrderId: randomUUID(), ...order });
+  await placeOrder({ symbol: 'BTC-USDT', side: 'buy', type: 'market', quoteQty: '250' });
+  await placeOrder({ symbol: 'BTC-USDT', side: 'buy', type: 'limit', price: '50000', qty: '0.02' });
+  await placeOrder({ symbol: 'ETH-USDT', side: 'sell', type: 'limit', price: '5000', qty: '0.5' });
+  await placeOrder({ symbol: 'BTCUSDT', side: 'buy', type: 'market', qty: '0.1', leverage: 20 });
+  const quote = await api.post('/convert/quote', {
+    fromAsset: 'USDT',
+    toAsset: 'SOL',
+    fromAmount: '120',
+  });
+  await api.post('/convert/execute', { quoteId: quote.id });
+}
+
+for (const [width, suffix] of [
+  [390, ''],
+  [320, '-narrow'],
+]) {
+  test(`wallet at ${width} points`, async ({ page, server, signInTrader }) => {
+    const capture = (state, text) => captureWithText(page, text, `wallet-${state}${suffix}`);
+    await page.setViewportSize({ ...page.viewportSize(), width });
+    const trader = await signInTrader({
+      balances: { USDT: '6750', BTC: '0.08243', ETH: '1.2', XRP: '750' },
+    });
+    await backfillSnapshots(server.context, trader.userId);
+    await createActivity(trader);
+
+    await openTab(page, 'Wallet');
+    await capture('assets', '1w');
+    await clickButton(page, 'Hide balances');
+    await capture('hidden', '••••');
+    await clickButton(page, 'Show balances');
+    await clickButton(page, 'Search your assets');
+    await page.getByLabel('Search coins').fill('eth');
+    await capture('search', 'Tether');
+    await clickButton(page, /^ETH/);
+    await capture('asset', 'ETH/USDT sell order');
+    await clickButton(page, 'Back');
+    await clickButton(page, /^USDT/);
+    await capture('asset-locks', 'BTCUSDT long margin');
+    await clickButton(page, 'Back');
+
+    await page.getByRole('tab', { name: 'History' }).click();
+    await capture('history', 'USDT to SOL');
+    await clickButton(page, 'All types');
+    await capture('history-type-sheet', 'Funding payments');
+    await page.getByRole('radio', { name: 'Spot trades' }).click();
+    await capture('history-filtered', 'Bought BTC');
+    await clickButton(page, /Bought BTC/);
+    await capture('entry', 'Balance before');
+    await clickButton(page, 'Back');
+
+    await clickButton(page, 'Statement');
+    await capture('statement', 'This month');
+    await page.getByRole('radio', { name: 'Choose dates' }).click();
+    await page.getByLabel('First day').fill('2026-01-01');
+    await page.getByLabel('Last day').fill('03/05/2026');
+    await clickButton(page, 'Send statement');
+    await capture('statement-invalid-date', 'Enter year, month and day');
+    await page.getByRole('radio', { name: 'All time' }).click();
+    await clickButton(page, 'Send statement');
+    await capture('statement-sent', 'Your statement is on its way');
+  });
+}
+
+test('empty wallet', async ({ page, signInTrader }) => {
+  await signInTrader();
+  await openTab(page, 'Wallet');
+  await captureWithText(page, 'No assets yet – deposit to start', 'wallet-empty');
+  await page.getByRole('tab', { name: 'History' }).click();
+  await captureWithText(page, 'No history yet', 'wallet-history-empty');
+});
+
+test('wallet while loading and after a failure', async ({ page, signInTrader }) => {
+  const pendingRoutes = [];
+  await page.route(/\/(balances|portfolio)\b/, (route) => pendingRoutes.push(route));
+  await signInTrader();
+  await openTab(page, 'Wallet');
+  await captureWithText(page, 'Total value', 'wallet-loading');
+  for (const route of pendingRoutes) {
+    await route.fulfill({ status: 500, json: { code: 'internal_error' } });
+  }
+  await captureWithText(page, "We couldn't load this", 'wallet-error');
+});
+
+test('wallet of a visitor', async ({ page }) => {
+  await openAsVisitor(page);
+  await openTab(page, 'Wallet');
+  await captureWithText(page, 'Sign in to see your wallet', 'wallet-visitor');
+});
