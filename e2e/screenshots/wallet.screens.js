@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { captureWithText } from '../support/captureWithText.js';
-import { openTab, test } from '../support/fixtures.js';
+import { openTab, test, TEST_PIN } from '../support/fixtures.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
@@ -23,40 +23,44 @@ async function backfillSnapshots({ pool }, userId) {
   );
 }
 
-async function createActivity({ api }) {
-  const placeOrder = (order) => api.post('/orders', { clientOrderId: randomUUID(), ...order });
+async function createActivity({ services: { engine, convert } }, userId) {
+  const placeOrder = (order) => engine.execute('placeOrder', { userId, clientOrderId: randomUUID(), ...order });
   await placeOrder({ symbol: 'BTC-USDT', side: 'buy', type: 'market', quoteQty: '250' });
   await placeOrder({ symbol: 'BTC-USDT', side: 'buy', type: 'limit', price: '50000', qty: '0.02' });
   await placeOrder({ symbol: 'ETH-USDT', side: 'sell', type: 'limit', price: '5000', qty: '0.5' });
   await placeOrder({ symbol: 'BTCUSDT', side: 'buy', type: 'market', qty: '0.1', leverage: 20 });
-  const quote = await api.post('/convert/quote', {
+  const quote = await convert.createQuote({
+ userId,
     fromAsset: 'USDT',
     toAsset: 'SOL',
     fromAmount: '120',
   });
-  await api.post('/convert/execute', { quoteId: quote.id });
+  await convert.executeQuote({ userId, quoteId: quote.id });
 }
 
 for (const [width, suffix] of [
   [390, ''],
   [320, '-narrow'],
 ]) {
-  test(`wallet at ${width} points`, async ({ page, server, signInTrader }) => {
+  test(`wallet at ${width} points`, async ({ page, server }) => {
     const capture = (state, text) => captureWithText(page, text, `wallet-${state}${suffix}`);
     await page.setViewportSize({ ...page.viewportSize(), width });
-    const trader = await signInTrader({
+    const trader = await server.api.post('/dev/users', {
+ email: `trader${width}@example.com`, pin: TEST_PIN,
       balances: { USDT: '6750', BTC: '0.08243', ETH: '1.2', XRP: '750' },
     });
     await backfillSnapshots(server.context, trader.userId);
-    await createActivity(trader);
+    await createActivity(server.context, trader.userId);
 
+    // The app opens after the fills, so that their notifications do not cover the total.
+    await page.goto(`/#token=${trader.token}`);
     await openTab(page, 'Wallet');
     await capture('assets', '1w');
     await clickButton(page, 'Hide balances');
     await capture('hidden', '••••');
     await clickButton(page, 'Show balances');
     await clickButton(page, 'Search your assets');
-    await page.getByLabel('Search coins').fill('eth');
+    await page.getByRole('textbox', { name: 'Search coins' }).fill('eth');
     await capture('search', 'Tether');
     await clickButton(page, /^ETH/);
     await capture('asset', 'ETH/USDT sell order');

@@ -5,7 +5,7 @@ export async function openConvert(page, { toAsset }) {
   await openTab(page, 'Trade');
   await page.getByRole('tab', { name: 'Convert' }).click();
   await page.getByRole('button', { name: /^To: / }).click();
-  await page.getByLabel('Search coins').fill(toAsset);
+  await page.getByRole('textbox', { name: 'Search coins' }).fill(toAsset);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: new RegExp(`^${toAsset} `) })

@@ -19,7 +19,7 @@ export function AmountRow({
     <Touchable style={[styles.row, style]} onPress={onPress}>
       {leading}
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.firstLine]}>
           <AppText variant={variant} weight="semibold" style={styles.start}>
             {title}
           </AppText>
@@ -32,7 +32,7 @@ export function AmountRow({
             {subtitle}
           </AppText>
           {Boolean(amountDetail) && (
-            <AppText variant="caption" color="textMuted" isNumeric>
+            <AppText variant="caption" color="textMuted" isNumeric style={styles.end}>
               {amountDetail}
             </AppText>
           )}
@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  line: { flexDirection: 'row', columnGap: 8 },
+  firstLine: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   start: { flexGrow: 1, flexShrink: 1 },
+  end: { flexShrink: 0 },
 });

@@ -43,7 +43,7 @@ export function ConvertActions({ flow, isFormValid, onGetQuote, onConfirm }) {
       {executionError && <ErrorText message={getErrorMessage(t, executionError)} align="center" />}
       <MoneyActionButton
         label={executionError ? t('common.retry') : t('common.confirm')}
-        isBusy={flow.isExecuting}
+        isBusy={flow.isExecuting || flow.isQuoteNew}
         onPress={onConfirm}
       />
     </>

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../dev/fakes/createFakeApi';
 import { createList, createMarketState, MARKET_ROUTES } from '../../../test/marketFixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
@@ -49,7 +49,7 @@ function renderPanel({ pair = { fromAsset: 'USDT', toAsset: 'XRP' }, routes, ...
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -60,10 +60,10 @@ async function enterAmount(text) {
   fireEvent.changeText(screen.getByLabelText('Amount to convert'), text);
 }
 
-async function requestQuote(text = '10') {
-  await enterAmount(text);
+async function requestQuote() {
+  await enterAmount('10');
   await pressButton('Get quote');
-  await screen.findByText('Your rate is locked');
+  await screen.findByRole('button', { name: 'Confirm', disabled: false });
 }
 
 /** Moves the clock without running timers, as time in the background does. */
@@ -78,6 +78,15 @@ test('Confirm executes the quote and opens the result', async () => {
   await pressButton('Confirm');
   await advanceTimers(100);
   expect(navigationRef.getCurrentRoute().params).toEqual({ quoteId: 'quote-1', isResult: true });
+});
+
+test('a double tap on "Get quote" does not confirm the quote', async () => {
+  const { fakeApi } = await renderPanel();
+  await enterAmount('10');
+  await pressButton('Get quote');
+  await pressButton('Confirm');
+  await advanceTimers(100);
+  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([]);
 });
 
 test('Max quotes exactly the available amount', async () => {

@@ -12,6 +12,9 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { selectIsLocked } from '../../store/sessionSlice';
 
+// Confirm replaces "Get quote" in place, so a double tap would execute a quote that nobody has read.
+const DOUBLE_TAP_GUARD_MS = 400;
+
 function useCanRequote() {
   const isFocused = useIsFocused();
   const isOffline = useSelector(selectIsOffline);
@@ -50,6 +53,7 @@ export function useQuoteFlow(request) {
   const remainingSeconds = useCountdown(
     liveQuote ? creation.fulfilledTimeStamp + liveQuote.expiresInMs : 0,
   );
+  const isQuoteNew = useCountdown(liveQuote ? creation.fulfilledTimeStamp + DOUBLE_TAP_GUARD_MS : 0) > 0;
   const isSubmitted =
     execution.isLoading || (execution.isError && isOutcomeUnknown(execution.error));
   const isRefusedAsExpired = getErrorCode(execution.error) === 'quote_expired';
@@ -86,6 +90,7 @@ export function useQuoteFlow(request) {
     status: getStatus({ liveQuote, expiredQuote, isSubmitted }),
     quote: liveQuote ?? expiredQuote,
     remainingSeconds,
+    isQuoteNew,
     isQuoting: creation.isLoading,
     isExecuting: execution.isLoading,
     quoteError: creation.error,

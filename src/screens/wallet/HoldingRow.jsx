@@ -1,12 +1,15 @@
 import { getTotalBalance } from '@daric/trading-rules/valuation';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components';
 import { AmountRow } from '../../components/AmountRow';
 import { CoinIcon } from '../../components/CoinIcon';
 import { ROUTES } from '../../navigation/routeNames';
 import { useAssetValue } from './useAssetValue';
 import { useBalanceFormatters } from './useBalanceFormatters';
+
+const MIN_UNSTACKED_SCREEN_WIDTH = 360;
 
 export function HoldingRow({ holding }) {
   const { t } = useTranslation();
@@ -15,6 +18,7 @@ export function HoldingRow({ holding }) {
   const { asset, name, available, locked } = holding;
   const total = getTotalBalance(holding);
   const value = useAssetValue(asset, total);
+  const isStacked = useWindowDimensions().width < MIN_UNSTACKED_SCREEN_WIDTH;
   return (
     <AmountRow
       variant="label"
@@ -25,7 +29,7 @@ export function HoldingRow({ holding }) {
           {name !== asset && <AppText variant="caption" color="textMuted">{` ${name}`}</AppText>}
         </>
       }
-      subtitle={t('wallet.availableAndLocked', {
+      subtitle={t(isStacked ? 'wallet.availableAndLockedStacked' : 'wallet.availableAndLocked', {
         available: formatShortQty(available, asset),
         locked: formatShortQty(locked, asset),
       })}

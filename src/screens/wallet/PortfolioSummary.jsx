@@ -4,7 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton } from '../../components';
+import { AppText, IconButton, Skeleton, SkeletonBlock } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreference } from '../../hooks/usePreference';
 import { getSignColor } from '../../utils/numberFormatters';
@@ -28,6 +28,20 @@ function HideBalancesButton() {
       onPress={() => setAreBalancesHidden(!areBalancesHidden)}
     />
   );
+}
+
+function TotalValue({ value }) {
+  const { formatQty } = useBalanceFormatters();
+  return (
+      <View accessible style={styles.baselineRow}>
+        <AppText testID="total-value" variant="display" isNumeric>
+          {formatQty(value, QUOTE_ASSET, { decimals: VALUE_DECIMALS })}
+        </AppText>
+        <AppText weight="medium" color="textMuted">
+          {QUOTE_ASSET}
+        </AppText>
+      </View>
+);
 }
 
 function TodayChange({ change }) {
@@ -72,8 +86,7 @@ function ValuationNotes({ valuation: { hasPositions, unrealisedPnl, unpricedAsse
 /** The live total value and, with `hasDetails`, today's change and the value chart. */
 export function PortfolioSummary({ hasDetails }) {
   const { t } = useTranslation();
-  const { formatQty } = useBalanceFormatters();
-  const valuation = usePortfolioValue();
+  const { valuation, isLoading } = usePortfolioValue();
   return (
     <View style={styles.summary}>
       <View style={styles.labelRow}>
@@ -82,14 +95,7 @@ export function PortfolioSummary({ hasDetails }) {
         </AppText>
         <HideBalancesButton />
       </View>
-      <View accessible style={styles.baselineRow}>
-        <AppText testID="total-value" variant="display" isNumeric>
-          {formatQty(valuation?.totalValue, QUOTE_ASSET, { decimals: VALUE_DECIMALS })}
-        </AppText>
-        <AppText weight="medium" color="textMuted">
-          {QUOTE_ASSET}
-        </AppText>
-      </View>
+      {isLoading ? <Skeleton><SkeletonBlock width={190} height={40} /></Skeleton> : <TotalValue value={valuation?.totalValue} />}
       {hasDetails && valuation && (
         <>
           <TodayChange change={valuation.change} />

@@ -20,11 +20,12 @@ function valuePortfolio(portfolio, tickersBySymbol) {
   };
 }
 
-/** Returns the live valuation with today's change, or undefined until holdings and tickers load. */
+/** `valuation` is live and includes today's change. It is undefined until holdings and tickers load. */
 export function usePortfolioValue() {
-  const { data: portfolio } = useGetPortfolioQuery({ since: getLocalMidnight() });
-  return useSelector(
+  const { data: portfolio, isLoading } = useGetPortfolioQuery({ since: getLocalMidnight() });
+  const valuation = useSelector(
     (state) => portfolio && valuePortfolio(portfolio, selectTickersBySymbol(state)),
     isEqual,
   );
+  return { valuation, isLoading };
 }

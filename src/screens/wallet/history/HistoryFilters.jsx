@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Icon, OptionSheet, Touchable } from '../../../components';
 import { AssetSheet } from '../../../components/AssetSheet';
 import { createStylesHook, RADII } from '../../../theme';
+import { ICONS_BY_TYPE } from './describeLedgerEntry';
 
-const CATEGORIES = [
-  'deposit',
-  'withdrawal',
-  'trade',
-  'conversion',
-  'futures',
-  'funding',
-  'fee',
-  'other',
-];
+const ICONS_BY_CATEGORY = {
+  deposit: ICONS_BY_TYPE.deposit,
+  withdrawal: ICONS_BY_TYPE.withdrawal,
+  trade: ICONS_BY_TYPE.trade,
+  conversion: ICONS_BY_TYPE.conversion,
+  futures: ICONS_BY_TYPE.realised_pnl,
+  funding: ICONS_BY_TYPE.funding,
+  fee: ICONS_BY_TYPE.trade_fee,
+  other: ICONS_BY_TYPE.forfeit,
+};
 const HIT_SLOP = { top: 6, bottom: 6 };
 
 /** Opens its picker while it has no `valueLabel`, and clears the filter once it has one. */
@@ -74,7 +75,7 @@ export function CategoryFilter({ value, onChange }) {
     <SheetFilter
       Sheet={OptionSheet}
       title={t('wallet.history.categoryTitle')}
-      options={CATEGORIES.map((category) => ({ value: category, label: getLabel(category) }))}
+      options={Object.entries(ICONS_BY_CATEGORY).map(([category, icon]) => ({ value: category, label: getLabel(category), icon }))}
       placeholder={t('wallet.history.allCategories')}
       valueLabel={value && getLabel(value)}
       onChange={onChange}

@@ -8,7 +8,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Percent from 'lucide-react-native/icons/percent';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-const ICONS_BY_TYPE = {
+export const ICONS_BY_TYPE = {
   deposit: ArrowDownToLine,
   withdrawal: ArrowUpFromLine,
   withdrawal_fee: Percent,
