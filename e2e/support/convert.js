@@ -4,6 +4,10 @@ import { openTab } from './fixtures.js';
 export async function openConvert(page, { toAsset }) {
   await openTab(page, 'Trade');
   await page.getByRole('tab', { name: 'Convert' }).click();
+  await selectToAsset(page, toAsset);
+}
+
+export async function selectToAsset(page, toAsset) {
   await page.getByRole('button', { name: /^To: / }).click();
   await page.getByRole('textbox', { name: 'Search coins' }).fill(toAsset);
   await page

@@ -49,7 +49,8 @@ function renderPanel({ pair = { fromAsset: 'USDT', toAsset: 'XRP' }, routes, ...
   });
 }
 
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 

@@ -46,6 +46,7 @@ export function useQuoteFlow(request) {
   const [sendExecution, execution] = useExecuteQuoteMutation();
   const [expiredQuote, setExpiredQuote] = useState(null);
   const [quotedRequest, setQuotedRequest] = useState(null);
+  const [requestedAtMs, setRequestedAtMs] = useState(0);
   const canRequote = useCanRequote();
 
   const liveQuote = creation.data;
@@ -53,7 +54,7 @@ export function useQuoteFlow(request) {
   const remainingSeconds = useCountdown(
     liveQuote ? creation.fulfilledTimeStamp + liveQuote.expiresInMs : 0,
   );
-  const isQuoteNew = useCountdown(liveQuote ? creation.fulfilledTimeStamp + DOUBLE_TAP_GUARD_MS : 0) > 0;
+  const isQuoteNew = useCountdown(requestedAtMs + DOUBLE_TAP_GUARD_MS) > 0;
   const isSubmitted =
     execution.isLoading || (execution.isError && isOutcomeUnknown(execution.error));
   const isRefusedAsExpired = getErrorCode(execution.error) === 'quote_expired';
@@ -98,6 +99,7 @@ export function useQuoteFlow(request) {
     acceptQuote: () => setExpiredQuote(null),
     requestQuote(body) {
       setQuotedRequest(body);
+      setRequestedAtMs(Date.now());
       setExpiredQuote(null);
       createQuote({ body });
     },

@@ -33,15 +33,15 @@ function HideBalancesButton() {
 function TotalValue({ value }) {
   const { formatQty } = useBalanceFormatters();
   return (
-      <View accessible style={styles.baselineRow}>
-        <AppText testID="total-value" variant="display" isNumeric>
-          {formatQty(value, QUOTE_ASSET, { decimals: VALUE_DECIMALS })}
-        </AppText>
-        <AppText weight="medium" color="textMuted">
-          {QUOTE_ASSET}
-        </AppText>
-      </View>
-);
+    <View accessible style={styles.baselineRow}>
+      <AppText testID="total-value" variant="display" isNumeric>
+        {formatQty(value, QUOTE_ASSET, { decimals: VALUE_DECIMALS })}
+      </AppText>
+      <AppText weight="medium" color="textMuted">
+        {QUOTE_ASSET}
+      </AppText>
+    </View>
+  );
 }
 
 function TodayChange({ change }) {
@@ -95,7 +95,13 @@ export function PortfolioSummary({ hasDetails }) {
         </AppText>
         <HideBalancesButton />
       </View>
-      {isLoading ? <Skeleton><SkeletonBlock width={190} height={40} /></Skeleton> : <TotalValue value={valuation?.totalValue} />}
+      {isLoading ? (
+        <Skeleton>
+          <SkeletonBlock width={190} height={40} />
+        </Skeleton>
+      ) : (
+        <TotalValue value={valuation?.totalValue} />
+      )}
       {hasDetails && valuation && (
         <>
           <TodayChange change={valuation.change} />

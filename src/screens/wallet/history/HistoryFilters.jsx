@@ -75,7 +75,11 @@ export function CategoryFilter({ value, onChange }) {
     <SheetFilter
       Sheet={OptionSheet}
       title={t('wallet.history.categoryTitle')}
-      options={Object.entries(ICONS_BY_CATEGORY).map(([category, icon]) => ({ value: category, label: getLabel(category), icon }))}
+      options={Object.entries(ICONS_BY_CATEGORY).map(([category, icon]) => ({
+        value: category,
+        label: getLabel(category),
+        icon,
+      }))}
       placeholder={t('wallet.history.allCategories')}
       valueLabel={value && getLabel(value)}
       onChange={onChange}
