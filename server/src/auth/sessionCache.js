@@ -5,8 +5,24 @@ import { LRUCache } from 'lru-cache';
  * @param {number} options.ttlMs Bounds how long an entry outlives a lost invalidation message.
  */
 export function createSessionCache({ clock, loadSession, maxSize, ttlMs }) {
-  const entries = new LRUCache({ max: maxSize });
+  const keysByUserId = new Map();
   let invalidationCount = 0;
+
+  function removeFromIndex({ session }, key) {
+    const keys = keysByUserId.get(session.userId);
+    keys.delete(key);
+    if (keys.size === 0) {
+      keysByUserId.delete(session.userId);
+    }
+  }
+
+  const entries = new LRUCache({ max: maxSize, dispose: removeFromIndex });
+
+  function storeSession(key, session, loadedAtMs) {
+    const staleAtMs = Math.min(loadedAtMs + ttlMs, Date.parse(session.expiresAt));
+    entries.set(key, { session, staleAtMs });
+    keysByUserId.set(session.userId, (keysByUserId.get(session.userId) ?? new Set()).add(key));
+  }
 
   return {
     async getSession(key) {
@@ -20,19 +36,14 @@ export function createSessionCache({ clock, loadSession, maxSize, ttlMs }) {
       const session = await loadSession(key);
       // A row read before a concurrent invalidation may already be outdated.
       if (session && invalidationCount === invalidationCountBeforeLoad) {
-        const staleAtMs = Math.min(nowMs + ttlMs, Date.parse(session.expiresAt));
-        entries.set(key, { session, staleAtMs });
+        storeSession(key, session, nowMs);
       }
       return session;
     },
 
     invalidateUser(userId) {
       invalidationCount += 1;
-      for (const [key, { session }] of entries) {
-        if (session.userId === userId) {
-          entries.delete(key);
-        }
-      }
+      keysByUserId.get(userId)?.forEach((key) => entries.delete(key));
     },
   };
 }
