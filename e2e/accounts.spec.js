@@ -90,7 +90,7 @@ test('a submitted verification shows its approval without a refresh', async ({
   await clickButton(page, 'Start verification');
   await fillVerificationForm(page);
   await clickButton(page, 'Submit for review');
-  await expect(getVisibleText(page, "We're checking your details")).toBeVisible();
+  await expect(getVisibleText(page, 'Review in progress')).toBeVisible();
 
   await server.api.post('/dev/kyc', { email, kycStatus: 'verified' });
 

@@ -80,7 +80,7 @@ test('verification', async ({ page, server, signInTrader }) => {
   await closeSheet(page);
 
   await clickButton(page, 'Submit for review');
-  await captureWhenVisible(page, "We're checking", 'verification-pending');
+  await captureWhenVisible(page, 'Review in progress', 'verification-pending');
   await server.api.post('/dev/kyc', { email, kycStatus: 'rejected' });
   await captureWhenVisible(page, "We couldn't verify you", 'verification-rejected');
   await server.api.post('/dev/kyc', { email, kycStatus: 'verified' });

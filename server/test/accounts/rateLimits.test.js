@@ -10,10 +10,15 @@ import { expectProblem } from '../support/trading.js';
 const SINGLE_USE_LIMIT = { name: 'single_use', durationSeconds: 3600, perAccount: 1, perAddress: 1 };
 
 let server;
+
+async function clearCounters() {
+  await server.pool.query('DELETE FROM rate_limits');
+}
+
 beforeAll(async () => {
   server = await startTestServer({ config: { areRateLimitsEnabled: true } });
 });
-beforeEach(() => server.pool.query('DELETE FROM rate_limits'));
+beforeEach(clearCounters);
 afterAll(() => server.stop());
 
 const requestCode = (email) => server.api.post('/auth/code').send({ email });
@@ -46,6 +51,7 @@ test('code attempts are limited per client address, whatever X-Forwarded-For say
 
 test('PIN attempts are limited per account', async () => {
   const { api } = await server.createTestUser({ pin: '135790' });
+  await clearCounters();
   await expectLimit(PIN_ATTEMPT_LIMIT.perAccount, () => api.post('/auth/pin/verify').send({ pin: '000000' }));
 });
 

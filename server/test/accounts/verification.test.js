@@ -3,23 +3,25 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { waitForEmail } from '../support/emails.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { expectProblem, readBody, sendOrder } from '../support/trading.js';
+import { createTestMarket, expectProblem, readBody, sendOrder } from '../support/trading.js';
 import { createTestImage, uploadTestImage } from '../support/uploads.js';
 import { sendVerification } from '../support/verifications.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 let server;
+let market;
 let trader;
 beforeAll(async () => {
   server = await startTestServer();
+  market = await createTestMarket(server);
 });
 beforeEach(async () => {
   trader = await server.createTestUser({ kycStatus: 'none', balances: { USDT: '100' } });
 });
 afterAll(() => server.stop());
 
-const sendBuyOrder = () => sendOrder(trader, { symbol: 'BTC-USDT', side: 'buy', price: '10000', qty: '0.001' });
+const sendBuyOrder = () => sendOrder(trader, { symbol: market.spotSymbol, side: 'buy', price: '10000', qty: '0.001' });
 
 describe('uploads', () => {
   const sendUpload = (bytes) => trader.api.post('/uploads').attach('file', bytes, 'photo.jpg');

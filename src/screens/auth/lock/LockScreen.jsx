@@ -54,7 +54,7 @@ export function LockScreen() {
         />
       </View>
       <PinStep
-        emblem={<Logo size={64} />}
+        emblem={<Logo size={56} />}
         title={t('auth.pin.enterTitle')}
         description={t('auth.lock.description')}
         error={error}
