@@ -5,7 +5,8 @@ import { observeStore } from './observeStore';
 import { preferencesChanged } from './preferencesSlice';
 import { appBackgrounded, appForegrounded, selectToken, sessionRestored } from './sessionSlice';
 
-export const INSTALL_MARKER_KEY = 'hasLaunched';
+/** Set in ordinary storage once this install has written to the keychain. */
+export const INSTALL_MARKER_KEY = 'hasUsedKeychain';
 
 const selectAccountQuery = api.endpoints.getAccount.select();
 const selectUserId = (state) => selectAccountQuery(state).data?.id ?? null;

@@ -6,7 +6,7 @@ import { KEYCHAIN_KEYS } from '../../../services/keychainKeys';
 
 // Hermes has no JIT, so a server-sized count would take seconds per unlock. No count protects 10^6
 // PINs from an offline search; the keychain and the failure count do that.
-const ITERATION_COUNT = 1000;
+const ITERATION_COUNT = 500;
 const SALT_BYTES = 16;
 
 const derivePinHash = async (pin, salt) =>
