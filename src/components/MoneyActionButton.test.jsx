@@ -40,7 +40,9 @@ test('leads a visitor to Welcome, even from an incomplete form', async () => {
 });
 
 test('leads an unverified trader through the KYC prompt to Verification', async () => {
-  const { navigationRef, onPress } = await renderButton({ account: buildAccount({ kycStatus: 'none' }) });
+  const { navigationRef, onPress } = await renderButton({
+    account: buildAccount({ kycStatus: 'none' }),
+  });
   await pressButton('Buy');
   await pressButton('Verify now');
   expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.verification);
@@ -48,7 +50,9 @@ test('leads an unverified trader through the KYC prompt to Verification', async 
 });
 
 test('leads a frozen account to Support', async () => {
-  const { navigationRef } = await renderButton({ account: buildAccount({ frozenAt: '2026-02-01T00:00:00.000Z' }) });
+  const { navigationRef } = await renderButton({
+    account: buildAccount({ frozenAt: '2026-02-01T00:00:00.000Z' }),
+  });
   await pressButton('Account frozen');
   await pressButton('Contact Support');
   expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.newSupportRequest);

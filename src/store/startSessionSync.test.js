@@ -17,7 +17,9 @@ afterEach(() => {
 
 async function launchApp(services) {
   const store = createStore({ config: {}, services });
-  stopFunctions.push(await startSessionSync({ store, services }), () => store.dispatch(api.util.resetApiState()));
+  stopFunctions.push(await startSessionSync({ store, services }), () =>
+    store.dispatch(api.util.resetApiState()),
+  );
   return store;
 }
 
@@ -71,11 +73,14 @@ test.each([
   { elapsedMs: LOCK_DELAY_MS - 1, expectedIsLocked: false },
   { elapsedMs: LOCK_DELAY_MS, expectedIsLocked: true },
   { elapsedMs: -1000, expectedIsLocked: true },
-])('isLocked is $expectedIsLocked after $elapsedMs ms in the background', async ({ elapsedMs, expectedIsLocked }) => {
-  const { store } = await launchAndSignIn();
-  jest.useFakeTimers();
-  changeAppState('background');
-  jest.setSystemTime(Date.now() + elapsedMs);
-  changeAppState('active');
-  expect(selectIsLocked(store.getState())).toBe(expectedIsLocked);
-});
+])(
+  'isLocked is $expectedIsLocked after $elapsedMs ms in the background',
+  async ({ elapsedMs, expectedIsLocked }) => {
+    const { store } = await launchAndSignIn();
+    jest.useFakeTimers();
+    changeAppState('background');
+    jest.setSystemTime(Date.now() + elapsedMs);
+    changeAppState('active');
+    expect(selectIsLocked(store.getState())).toBe(expectedIsLocked);
+  },
+);

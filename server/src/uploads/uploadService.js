@@ -9,7 +9,12 @@ import {
 } from './uploadRepository.js';
 
 const UNATTACHED_UPLOAD_TTL_MS = 24 * 60 * 60 * 1000;
-export const UPLOAD_LIMIT = { name: 'upload', durationSeconds: 3600, perAccount: 30, perAddress: 120 };
+export const UPLOAD_LIMIT = {
+  name: 'upload',
+  durationSeconds: 3600,
+  perAccount: 30,
+  perAddress: 120,
+};
 const MAX_FILE_NAME_LENGTH = 255;
 
 const sanitizeFileName = (fileName) =>

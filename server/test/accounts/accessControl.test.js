@@ -13,12 +13,19 @@ const contract = loadApiContract();
 const privateOperations = listOperations(contract).filter(({ isPublic }) => !isPublic);
 
 const resolveReference = (node) =>
-  node?.$ref ? node.$ref.split('/').slice(1).reduce((parent, key) => parent[key], contract) : node;
+  node?.$ref
+    ? node.$ref
+        .split('/')
+        .slice(1)
+        .reduce((parent, key) => parent[key], contract)
+    : node;
 
 function listIdInputs({ parameters = [], requestBody }) {
   const bodySchema = resolveReference(requestBody?.content['application/json']?.schema);
   const parameterNames = parameters.map((parameter) => resolveReference(parameter).name);
-  return [...parameterNames, ...Object.keys(bodySchema?.properties ?? {})].filter((name) => ID_INPUT_PATTERN.test(name));
+  return [...parameterNames, ...Object.keys(bodySchema?.properties ?? {})].filter((name) =>
+    ID_INPUT_PATTERN.test(name),
+  );
 }
 
 const idInputCases = privateOperations.flatMap((operation) =>
@@ -31,18 +38,35 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each(privateOperations)('$operationId returns 401 without a token', async ({ method, path }) => {
-  const { body } = await server.api[method](path.replace(/{\w+}/g, '1'));
-  expect(body).toMatchObject({ status: 401, code: 'invalid_session' });
-});
+test.each(privateOperations)(
+  '$operationId returns 401 without a token',
+  async ({ method, path }) => {
+    const { body } = await server.api[method](path.replace(/{\w+}/g, '1'));
+    expect(body).toMatchObject({ status: 401, code: 'invalid_session' });
+  },
+);
 
 /** Creates a trader who owns one resource of every kind, and returns the ids. */
 async function createOwnedResources(market) {
   const owner = await server.createTestUser({ pin: PIN, balances: { USDT: '60000' } });
   const getFirstId = async (path) => (await listItems(owner, path))[0].id;
-  const filledOrder = await placeOrder(owner, { symbol: market.futuresSymbol, side: 'buy', qty: '0.001', leverage: 2 });
-  const openOrder = await placeOrder(owner, { symbol: market.spotSymbol, side: 'buy', price: '10000', qty: '0.01' });
-  const quote = await readBody(owner.api.post('/convert/quote').send({ fromAsset: 'USDT', toAsset: market.base, fromAmount: '10' }));
+  const filledOrder = await placeOrder(owner, {
+    symbol: market.futuresSymbol,
+    side: 'buy',
+    qty: '0.001',
+    leverage: 2,
+  });
+  const openOrder = await placeOrder(owner, {
+    symbol: market.spotSymbol,
+    side: 'buy',
+    price: '10000',
+    qty: '0.01',
+  });
+  const quote = await readBody(
+    owner.api
+      .post('/convert/quote')
+      .send({ fromAsset: 'USDT', toAsset: market.base, fromAmount: '10' }),
+  );
   await readBody(owner.api.post('/convert/execute').send({ quoteId: quote.id }));
   const withdrawal = await withdrawUsdt(server, owner, { amount: '50000' });
   const supportRequest = await openSupportRequest(owner);
@@ -66,15 +90,33 @@ async function createOwnedResources(market) {
 function buildForeignRequests({ ids, market, applicant, ownIds }) {
   const supportRequest = { category: 'other', subject: 'Subject', description: 'Description' };
   const message = { clientMessageId: randomUUID(), text: 'Text' };
-  const closingOrder = { clientOrderId: randomUUID(), symbol: market.futuresSymbol, side: 'sell', type: 'market', qty: '0.001' };
-  const verification = { legalName: 'Test Trader', dateOfBirth: '1990-04-09', country: 'PT', documentUploadId: ownIds.upload, selfieUploadId: ownIds.upload };
+  const closingOrder = {
+    clientOrderId: randomUUID(),
+    symbol: market.futuresSymbol,
+    side: 'sell',
+    type: 'market',
+    qty: '0.001',
+  };
+  const verification = {
+    legalName: 'Test Trader',
+    dateOfBirth: '1990-04-09',
+    country: 'PT',
+    documentUploadId: ownIds.upload,
+    selfieUploadId: ownIds.upload,
+  };
   const readMark = { id: ids.supportRequest, body: { messageId: ids.supportMessage } };
   return {
     'deleteDevice.id': { id: ids.device },
     'deletePasskey.id': { id: ids.passkey },
     'getUpload.id': { id: ids.upload },
-    'submitVerification.documentUploadId': { sender: applicant, body: { ...verification, documentUploadId: ids.upload } },
-    'submitVerification.selfieUploadId': { sender: applicant, body: { ...verification, selfieUploadId: ids.upload } },
+    'submitVerification.documentUploadId': {
+      sender: applicant,
+      body: { ...verification, documentUploadId: ids.upload },
+    },
+    'submitVerification.selfieUploadId': {
+      sender: applicant,
+      body: { ...verification, selfieUploadId: ids.upload },
+    },
     'getOrder.id': { id: ids.openOrder },
     'amendOrder.id': { id: ids.openOrder, body: { price: '11000' } },
     'cancelOrder.id': { id: ids.openOrder },
@@ -88,13 +130,20 @@ function buildForeignRequests({ ids, market, applicant, ownIds }) {
     'getLedgerEntry.id': { id: ids.ledgerEntry },
     'getTransfer.id': { id: ids.transfer },
     'cancelWithdrawal.id': { id: ids.transfer },
-    'confirmWithdrawal.intentId': { body: { intentId: ids.withdrawalIntent, code: '000000', pin: PIN } },
+    'confirmWithdrawal.intentId': {
+      body: { intentId: ids.withdrawalIntent, code: '000000', pin: PIN },
+    },
     'createSupportRequest.attachments': { body: { ...supportRequest, attachments: [ids.upload] } },
-    'createSupportRequest.reference': { body: { ...supportRequest, reference: { type: 'order', id: ids.openOrder } } },
+    'createSupportRequest.reference': {
+      body: { ...supportRequest, reference: { type: 'order', id: ids.openOrder } },
+    },
     'getSupportRequest.id': { id: ids.supportRequest },
     'listSupportMessages.id': { id: ids.supportRequest },
     'sendSupportMessage.id': { id: ids.supportRequest, body: message },
-    'sendSupportMessage.attachments': { id: ownIds.supportRequest, body: { ...message, attachments: [ids.upload] } },
+    'sendSupportMessage.attachments': {
+      id: ownIds.supportRequest,
+      body: { ...message, attachments: [ids.upload] },
+    },
     'markSupportRequestRead.id': readMark,
     'markSupportRequestRead.messageId': readMark,
     'resolveSupportRequest.id': { id: ids.supportRequest },
@@ -109,15 +158,27 @@ describe("another user's id", () => {
     const market = await createTestMarket(server, { price: '64000' });
     const applicant = await server.createTestUser({ kycStatus: 'none' });
     trader = await server.createTestUser({ pin: PIN, balances: { USDT: '60000' } });
-    const ownIds = { upload: await uploadTestImage(applicant), supportRequest: (await openSupportRequest(trader)).id };
-    requestsByInput = buildForeignRequests({ ids: await createOwnedResources(market), market, applicant, ownIds });
+    const ownIds = {
+      upload: await uploadTestImage(applicant),
+      supportRequest: (await openSupportRequest(trader)).id,
+    };
+    requestsByInput = buildForeignRequests({
+      ids: await createOwnedResources(market),
+      market,
+      applicant,
+      ownIds,
+    });
   });
 
   test.each(idInputCases)('in %s finds nothing', async (input, { method, path }) => {
-    expect(Object.keys(requestsByInput), 'buildForeignRequests must cover each id input').toContain(input);
+    expect(Object.keys(requestsByInput), 'buildForeignRequests must cover each id input').toContain(
+      input,
+    );
     const { sender = trader, id, query, body } = requestsByInput[input];
 
-    const response = await sender.api[method](path.replace('{id}', id)).query(query ?? {}).send(body);
+    const response = await sender.api[method](path.replace('{id}', id))
+      .query(query ?? {})
+      .send(body);
 
     // A filter gives an empty list; any other input gives 404.
     expect(response.body).toMatchObject(query ? { items: [] } : { status: 404 });

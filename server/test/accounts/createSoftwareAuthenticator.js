@@ -20,7 +20,8 @@ function encodeCoseKey(publicKey) {
 }
 
 /** The signature counter stays 0, as it does for synchronized passkeys. */
-const buildAuthenticatorData = (rpId, flags) => Buffer.concat([hashBytes(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
+const buildAuthenticatorData = (rpId, flags) =>
+  Buffer.concat([hashBytes(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
 
 /** Creates a WebAuthn authenticator with one ES256 credential, which reports `defaultOrigin`. */
 export function createSoftwareAuthenticator(defaultOrigin) {
@@ -31,27 +32,48 @@ export function createSoftwareAuthenticator(defaultOrigin) {
   return {
     createCredential({ challenge, rp }) {
       const authData = Buffer.concat([
-        buildAuthenticatorData(rp.id, FLAGS.userPresent | FLAGS.userVerified | FLAGS.attestedCredential),
+        buildAuthenticatorData(
+          rp.id,
+          FLAGS.userPresent | FLAGS.userVerified | FLAGS.attestedCredential,
+        ),
         Buffer.alloc(16), // AAGUID
         Buffer.from([0, rawId.length]),
         rawId,
         encodeCoseKey(publicKey),
       ]);
       const attestation = new Map(Object.entries({ fmt: 'none', attStmt: new Map(), authData }));
-      const clientData = JSON.stringify({ type: 'webauthn.create', challenge, origin: defaultOrigin });
+      const clientData = JSON.stringify({
+        type: 'webauthn.create',
+        challenge,
+        origin: defaultOrigin,
+      });
       return {
         ...credential,
-        response: { clientDataJSON: encodeBytes(clientData), attestationObject: encodeBytes(isoCBOR.encode(attestation)) },
+        response: {
+          clientDataJSON: encodeBytes(clientData),
+          attestationObject: encodeBytes(isoCBOR.encode(attestation)),
+        },
       };
     },
 
     getCredential({ challenge, rpId }, { origin = defaultOrigin, isUserVerified = true } = {}) {
-      const authData = buildAuthenticatorData(rpId, FLAGS.userPresent | (isUserVerified ? FLAGS.userVerified : 0));
+      const authData = buildAuthenticatorData(
+        rpId,
+        FLAGS.userPresent | (isUserVerified ? FLAGS.userVerified : 0),
+      );
       const clientData = JSON.stringify({ type: 'webauthn.get', challenge, origin });
-      const signature = sign('sha256', Buffer.concat([authData, hashBytes(clientData)]), privateKey);
+      const signature = sign(
+        'sha256',
+        Buffer.concat([authData, hashBytes(clientData)]),
+        privateKey,
+      );
       return {
         ...credential,
-        response: { clientDataJSON: encodeBytes(clientData), authenticatorData: encodeBytes(authData), signature: encodeBytes(signature) },
+        response: {
+          clientDataJSON: encodeBytes(clientData),
+          authenticatorData: encodeBytes(authData),
+          signature: encodeBytes(signature),
+        },
       };
     },
   };

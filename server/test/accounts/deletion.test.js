@@ -5,11 +5,24 @@ import { creditAccount } from '../../dev/creditAccount.js';
 import { listOpenAlerts } from '../../src/alerts/alertRepository.js';
 import { signInByEmail } from '../support/signIn.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { createTestMarket, expectProblem, expectReconciled, listItems, placeOrder, readBody } from '../support/trading.js';
+import {
+  createTestMarket,
+  expectProblem,
+  expectReconciled,
+  listItems,
+  placeOrder,
+  readBody,
+} from '../support/trading.js';
 import { waitForTransfer } from '../support/transfers.js';
 import { sendVerification } from '../support/verifications.js';
 import { listTablesContaining } from './listTablesContaining.js';
-import { createEvmAddress, openSupportRequest, PIN, registerPasskey, withdrawUsdt } from './traderActivity.js';
+import {
+  createEvmAddress,
+  openSupportRequest,
+  PIN,
+  registerPasskey,
+  withdrawUsdt,
+} from './traderActivity.js';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -41,10 +54,13 @@ describe('blockers', () => {
     { asset: 'USDT', amount: '100', resolution: 'withdraw' },
     { asset: 'USDT', amount: '0.5', resolution: 'forfeit' },
     { asset: 'ADA', amount: '100', resolution: 'convert' },
-  ])('a balance of $amount $asset has resolution=$resolution', async ({ asset, amount, resolution }) => {
-    const trader = await server.createTestUser({ balances: { [asset]: amount } });
-    expect(await listBlockers(trader)).toEqual([{ type: 'balance', asset, amount, resolution }]);
-  });
+  ])(
+    'a balance of $amount $asset has resolution=$resolution',
+    async ({ asset, amount, resolution }) => {
+      const trader = await server.createTestUser({ balances: { [asset]: amount } });
+      expect(await listBlockers(trader)).toEqual([{ type: 'balance', asset, amount, resolution }]);
+    },
+  );
 
   test('a trade-only balance worth under 0.01 USDT can be forfeited', async () => {
     const trader = await server.createTestUser({ balances: { [market.base]: '0.0000001' } });
@@ -53,20 +69,41 @@ describe('blockers', () => {
 
   test('an open order is listed', async () => {
     const trader = await server.createTestUser({ balances: { USDT: '100' } });
-    await placeOrder(trader, { symbol: market.spotSymbol, side: 'buy', price: '10000', qty: '0.01' });
-    expect(await listBlockers(trader)).toContainEqual({ type: 'order', symbol: market.spotSymbol, asset: market.base });
+    await placeOrder(trader, {
+      symbol: market.spotSymbol,
+      side: 'buy',
+      price: '10000',
+      qty: '0.01',
+    });
+    expect(await listBlockers(trader)).toContainEqual({
+      type: 'order',
+      symbol: market.spotSymbol,
+      asset: market.base,
+    });
   });
 
   test('an open position is listed', async () => {
     const trader = await server.createTestUser({ balances: { USDT: '100' } });
-    await placeOrder(trader, { symbol: market.futuresSymbol, side: 'buy', qty: '0.001', leverage: 2 });
-    expect(await listBlockers(trader)).toContainEqual(expect.objectContaining({ type: 'position', symbol: market.futuresSymbol, side: 'long' }));
+    await placeOrder(trader, {
+      symbol: market.futuresSymbol,
+      side: 'buy',
+      qty: '0.001',
+      leverage: 2,
+    });
+    expect(await listBlockers(trader)).toContainEqual(
+      expect.objectContaining({ type: 'position', symbol: market.futuresSymbol, side: 'long' }),
+    );
   });
 
   test('a withdrawal that awaits review is listed', async () => {
     const trader = await server.createTestUser({ pin: PIN, balances: { USDT: '60000' } });
     const { transfer } = await withdrawUsdt(server, trader, { amount: '50000' });
-    expect(await listBlockers(trader)).toContainEqual({ type: 'transfer', id: transfer.id, asset: 'USDT', amount: '50000' });
+    expect(await listBlockers(trader)).toContainEqual({
+      type: 'transfer',
+      id: transfer.id,
+      asset: 'USDT',
+      amount: '50000',
+    });
   });
 });
 
@@ -120,7 +157,9 @@ describe('a deletion request', () => {
     await creditAccount(server, trader.userId, { USDT: '100' });
     await runPurgeAfter(PURGE_DELAY_MS);
     expect(await findUser(trader)).not.toBeNull();
-    expect(await listOpenAlerts(server.pool)).toContainEqual(expect.objectContaining({ key: `purge_blocked:${trader.userId}` }));
+    expect(await listOpenAlerts(server.pool)).toContainEqual(
+      expect.objectContaining({ key: `purge_blocked:${trader.userId}` }),
+    );
   });
 });
 
@@ -136,7 +175,9 @@ describe('the purge', () => {
   let trader;
 
   async function withdrawEverything() {
-    const { networks } = (await listItems(trader, '/assets')).find(({ symbol }) => symbol === 'USDT');
+    const { networks } = (await listItems(trader, '/assets')).find(
+      ({ symbol }) => symbol === 'USDT',
+    );
     const { withdrawFee } = networks.find(({ code }) => code === 'ERC20');
     const amount = Decimal(100).minus(withdrawFee).toString();
     await withdrawUsdt(server, trader, { amount, address: PERSONAL_DATA.recipientAddress });
@@ -144,7 +185,12 @@ describe('the purge', () => {
   }
 
   async function storePersonalData({ email, legalName, dateOfBirth, deviceName, supportText }) {
-    const user = await server.createTestUser({ email, pin: PIN, kycStatus: 'none', balances: { USDT: '100' } });
+    const user = await server.createTestUser({
+      email,
+      pin: PIN,
+      kycStatus: 'none',
+      balances: { USDT: '100' },
+    });
     trader = { ...user, api: (await signInByEmail(server, email, { name: deviceName })).api };
     await readBody(sendVerification(trader, { legalName, dateOfBirth }));
     await server.services.devUsers.setKycStatus({ email, kycStatus: 'verified' });

@@ -5,7 +5,8 @@ const EXCLUDED_SCHEMAS = ['pg_catalog', 'information_schema', 'fake_chain'];
 export async function listTablesContaining(pool, text) {
   const { rows: tables } = await pool.query(
     `SELECT tablename AS name, format('%I.%I', schemaname, tablename) AS identifier FROM pg_tables
-     WHERE schemaname <> ALL($1) ORDER BY tablename`, [EXCLUDED_SCHEMAS],
+     WHERE schemaname <> ALL($1) ORDER BY tablename`,
+    [EXCLUDED_SCHEMAS],
   );
   const matchingNames = [];
   for (const { name, identifier } of tables) {

@@ -14,17 +14,26 @@ let trader;
 let authenticator;
 let passkey;
 
-const requestRegistrationOptions = (user, pin) => user.api.post('/auth/passkey/register-options').send({ pin });
-const sendRegistration = (user, credential) => user.api.post('/auth/passkey/register').send({ credential });
+const requestRegistrationOptions = (user, pin) =>
+  user.api.post('/auth/passkey/register-options').send({ pin });
+const sendRegistration = (user, credential) =>
+  user.api.post('/auth/passkey/register').send({ credential });
 const sendAssertion = (credential) => server.api.post('/auth/passkey/assert').send({ credential });
 
 async function createAssertion(overrides) {
-  return authenticator.getCredential(await readBody(server.api.post('/auth/passkey/assert-options')), overrides);
+  return authenticator.getCredential(
+    await readBody(server.api.post('/auth/passkey/assert-options')),
+    overrides,
+  );
 }
 
 beforeAll(async () => {
   server = await startTestServer({
-    config: { publicUrl: PUBLIC_URL, appleAppId: APPLE_APP_ID, androidCertFingerprints: [ANDROID_FINGERPRINT] },
+    config: {
+      publicUrl: PUBLIC_URL,
+      appleAppId: APPLE_APP_ID,
+      androidCertFingerprints: [ANDROID_FINGERPRINT],
+    },
   });
 });
 beforeEach(async () => {
@@ -42,7 +51,11 @@ test('registration is refused with a wrong PIN', async () => {
 test("registration is refused with another session's challenge", async () => {
   const options = await readBody(requestRegistrationOptions(trader, PIN));
   const credential = createSoftwareAuthenticator(PUBLIC_URL).createCredential(options);
-  await expectProblem(sendRegistration(await server.createTestUser(), credential), 422, 'invalid_passkey');
+  await expectProblem(
+    sendRegistration(await server.createTestUser(), credential),
+    422,
+    'invalid_passkey',
+  );
 });
 
 test.each([PUBLIC_URL, ANDROID_ORIGIN])('an assertion from origin=%s signs in', async (origin) => {
@@ -50,13 +63,20 @@ test.each([PUBLIC_URL, ANDROID_ORIGIN])('an assertion from origin=%s signs in', 
   expect(user.id).toBe(trader.userId);
 });
 
-test.each([{ origin: 'https://other.test' }, { isUserVerified: false }])('an assertion with %j is refused', async (overrides) => {
-  await expectProblem(sendAssertion(await createAssertion(overrides)), 422, 'invalid_passkey');
-});
+test.each([{ origin: 'https://other.test' }, { isUserVerified: false }])(
+  'an assertion with %j is refused',
+  async (overrides) => {
+    await expectProblem(sendAssertion(await createAssertion(overrides)), 422, 'invalid_passkey');
+  },
+);
 
 test('an assertion signed by another key is refused', async () => {
   authenticator = createSoftwareAuthenticator(PUBLIC_URL);
-  const assertion = { ...(await createAssertion()), id: passkey.credentialId, rawId: passkey.credentialId };
+  const assertion = {
+    ...(await createAssertion()),
+    id: passkey.credentialId,
+    rawId: passkey.credentialId,
+  };
   await expectProblem(sendAssertion(assertion), 422, 'invalid_passkey');
 });
 
@@ -68,7 +88,9 @@ test('an assertion works once', async () => {
 
 test('GET /passkeys shows when a passkey was last used', async () => {
   await sendAssertion(await createAssertion()).expect(200);
-  expect(await listItems(trader, '/passkeys')).toEqual([{ ...passkey, lastUsedAt: expect.any(String) }]);
+  expect(await listItems(trader, '/passkeys')).toEqual([
+    { ...passkey, lastUsedAt: expect.any(String) },
+  ]);
 });
 
 test('a removed passkey does not sign in', async () => {

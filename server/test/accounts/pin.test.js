@@ -26,20 +26,26 @@ const verifyPin = (device, pin) => device.api.post('/auth/pin/verify').send({ pi
 const registerKey = (pin) => trader.api.put('/auth/biometric-key').send({ pin, publicKey });
 const assertNoHold = () => server.services.auth.assertNoWithdrawalHold(server.pool, trader.userId);
 
-const sendWrongPins = (device, count) => Promise.all(Array.from({ length: count }, () => verifyPin(device, OTHER_PIN)));
+const sendWrongPins = (device, count) =>
+  Promise.all(Array.from({ length: count }, () => verifyPin(device, OTHER_PIN)));
 
 async function requestResetCode() {
-  const { code } = await readEmailCode(server, trader.email, () => trader.api.post('/auth/pin-reset/code').expect(204));
+  const { code } = await readEmailCode(server, trader.email, () =>
+    trader.api.post('/auth/pin-reset/code').expect(204),
+  );
   return code;
 }
 
-const changePin = () => readBody(trader.api.post('/auth/pin').send({ pin: OTHER_PIN, currentPin: PIN }));
+const changePin = () =>
+  readBody(trader.api.post('/auth/pin').send({ pin: OTHER_PIN, currentPin: PIN }));
 const sendReset = (code) => trader.api.post('/auth/pin-reset').send({ pin: OTHER_PIN, code });
 const resetPin = async () => readBody(sendReset(await requestResetCode()));
 
 describe('PIN', () => {
   test('is stored as an Argon2id hash', async () => {
-    const { rows } = await server.pool.query('SELECT pin_hash FROM users WHERE id = $1', [trader.userId]);
+    const { rows } = await server.pool.query('SELECT pin_hash FROM users WHERE id = $1', [
+      trader.userId,
+    ]);
     expect(rows[0].pin_hash).toMatch(/^\$argon2id\$/);
   });
 
@@ -48,7 +54,11 @@ describe('PIN', () => {
   });
 
   test.each([undefined, OTHER_PIN])('is not replaced with currentPin=%s', async (currentPin) => {
-    await expectProblem(trader.api.post('/auth/pin').send({ pin: OTHER_PIN, currentPin }), 422, 'invalid_pin');
+    await expectProblem(
+      trader.api.post('/auth/pin').send({ pin: OTHER_PIN, currentPin }),
+      422,
+      'invalid_pin',
+    );
     await verifyPin(trader, PIN).expect(200);
   });
 
@@ -81,7 +91,11 @@ describe('PIN', () => {
   });
 
   test('a reset refuses a sign-in code', async () => {
-    await expectProblem(sendReset(await requestSignInCode(server, trader.email)), 422, 'invalid_code');
+    await expectProblem(
+      sendReset(await requestSignInCode(server, trader.email)),
+      422,
+      'invalid_code',
+    );
   });
 });
 
@@ -119,8 +133,14 @@ describe.each([
 describe('biometric key', () => {
   async function verifySignature(device, { signedPayload, payload }) {
     const session = await server.services.auth.authenticate(`Bearer ${device.token}`);
-    const signature = sign('sha256', Buffer.from(signedPayload), keyPair.privateKey).toString('base64');
-    return server.services.auth.verifyBiometricSignature({ sessionId: session.id, payload, signature });
+    const signature = sign('sha256', Buffer.from(signedPayload), keyPair.privateKey).toString(
+      'base64',
+    );
+    return server.services.auth.verifyBiometricSignature({
+      sessionId: session.id,
+      payload,
+      signature,
+    });
   }
 
   test('is not registered with a wrong PIN', async () => {
@@ -133,17 +153,23 @@ describe('biometric key', () => {
 
   test('verifies a signature of the payload', async () => {
     await registerKey(PIN).expect(200);
-    await expect(verifySignature(trader, { signedPayload: 'a', payload: 'a' })).resolves.toBeUndefined();
+    await expect(
+      verifySignature(trader, { signedPayload: 'a', payload: 'a' }),
+    ).resolves.toBeUndefined();
   });
 
   test('refuses a signature of another payload', async () => {
     await registerKey(PIN).expect(200);
-    await expect(verifySignature(trader, { signedPayload: 'a', payload: 'b' })).rejects.toMatchObject({ code: 'invalid_signature' });
+    await expect(
+      verifySignature(trader, { signedPayload: 'a', payload: 'b' }),
+    ).rejects.toMatchObject({ code: 'invalid_signature' });
   });
 
   test('refuses a signature sent by another session', async () => {
     await registerKey(PIN).expect(200);
     const otherDevice = await signInByEmail(server, trader.email);
-    await expect(verifySignature(otherDevice, { signedPayload: 'a', payload: 'a' })).rejects.toMatchObject({ code: 'invalid_signature' });
+    await expect(
+      verifySignature(otherDevice, { signedPayload: 'a', payload: 'a' }),
+    ).rejects.toMatchObject({ code: 'invalid_signature' });
   });
 });

@@ -1,13 +1,22 @@
 import { CODE_RESEND_DELAY_MS } from '@daric/trading-rules/credentials';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { CODE_ATTEMPT_LIMIT, CODE_REQUEST_LIMIT, PIN_ATTEMPT_LIMIT } from '../../src/auth/authRateLimits.js';
+import {
+  CODE_ATTEMPT_LIMIT,
+  CODE_REQUEST_LIMIT,
+  PIN_ATTEMPT_LIMIT,
+} from '../../src/auth/authRateLimits.js';
 import { createRateLimitService } from '../../src/rate-limits/rateLimitService.js';
 import { UPLOAD_LIMIT } from '../../src/uploads/uploadService.js';
 import { createEmailAddress } from '../support/signIn.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { expectProblem } from '../support/trading.js';
 
-const SINGLE_USE_LIMIT = { name: 'single_use', durationSeconds: 3600, perAccount: 1, perAddress: 1 };
+const SINGLE_USE_LIMIT = {
+  name: 'single_use',
+  durationSeconds: 3600,
+  perAccount: 1,
+  perAddress: 1,
+};
 
 let server;
 
@@ -22,7 +31,8 @@ beforeEach(clearCounters);
 afterAll(() => server.stop());
 
 const requestCode = (email) => server.api.post('/auth/code').send({ email });
-const consumeLimit = (subjects) => server.services.rateLimits.consumeRateLimit(SINGLE_USE_LIMIT, subjects);
+const consumeLimit = (subjects) =>
+  server.services.rateLimits.consumeRateLimit(SINGLE_USE_LIMIT, subjects);
 
 /** Sends `maxCount` + 1 simultaneous requests and expects exactly one to be refused. */
 async function expectLimit(maxCount, sendRequest) {
@@ -45,19 +55,26 @@ test('code requests are limited per account', async () => {
 
 test('code attempts are limited per client address, whatever X-Forwarded-For says', async () => {
   await expectLimit(CODE_ATTEMPT_LIMIT.perAddress, (_, index) =>
-    server.api.post('/auth/verify').set('X-Forwarded-For', `192.0.2.${index}`).send({ email: createEmailAddress(), code: '000000' }),
+    server.api
+      .post('/auth/verify')
+      .set('X-Forwarded-For', `192.0.2.${index}`)
+      .send({ email: createEmailAddress(), code: '000000' }),
   );
 });
 
 test('PIN attempts are limited per account', async () => {
   const { api } = await server.createTestUser({ pin: '135790' });
   await clearCounters();
-  await expectLimit(PIN_ATTEMPT_LIMIT.perAccount, () => api.post('/auth/pin/verify').send({ pin: '000000' }));
+  await expectLimit(PIN_ATTEMPT_LIMIT.perAccount, () =>
+    api.post('/auth/pin/verify').send({ pin: '000000' }),
+  );
 });
 
 test('uploads are limited per account', async () => {
   const { api } = await server.createTestUser();
-  await expectLimit(UPLOAD_LIMIT.perAccount, () => api.post('/uploads').attach('file', Buffer.from('text'), 'photo.jpg'));
+  await expectLimit(UPLOAD_LIMIT.perAccount, () =>
+    api.post('/uploads').attach('file', Buffer.from('text'), 'photo.jpg'),
+  );
 });
 
 test('another process sees the same counters', async () => {
@@ -67,7 +84,9 @@ test('another process sees the same counters', async () => {
 
 test('addresses in one IPv6 /64 share a counter', async () => {
   await consumeLimit({ address: '2001:db8::1' });
-  await expect(consumeLimit({ address: '2001:db8:0:0:1:2:3:4' })).rejects.toMatchObject({ status: 429 });
+  await expect(consumeLimit({ address: '2001:db8:0:0:1:2:3:4' })).rejects.toMatchObject({
+    status: 429,
+  });
 });
 
 test('IPv4-mapped addresses have a counter each', async () => {

@@ -30,7 +30,9 @@ test('a sign-in, deposit and withdrawal log no PIN, code, token or address', asy
   const trader = await server.createTestUser({ pin: PIN });
   const { email } = trader;
   const signInCode = await requestSignInCode(server, email);
-  const { token } = await readBody(server.api.post('/auth/verify').send({ email, code: signInCode }));
+  const { token } = await readBody(
+    server.api.post('/auth/verify').send({ email, code: signInCode }),
+  );
   const usdt = { asset: 'USDT', network: 'ERC20' };
   const { address: depositAddress } = await getDepositAddress(trader, usdt);
   await server.services.devChain.sendDeposit({ ...usdt, address: depositAddress, amount: '100' });
@@ -39,12 +41,25 @@ test('a sign-in, deposit and withdrawal log no PIN, code, token or address', asy
   await waitForTransfer(trader, { type: 'withdrawal', status: 'completed' });
 
   expect(logLines).not.toEqual([]);
-  expect(listLinesContaining([PIN, signInCode, withdrawalCode, token, trader.token, email, depositAddress, transfer.address])).toEqual([]);
+  expect(
+    listLinesContaining([
+      PIN,
+      signInCode,
+      withdrawalCode,
+      token,
+      trader.token,
+      email,
+      depositAddress,
+      transfer.address,
+    ]),
+  ).toEqual([]);
 });
 
 test('a database error is logged without the row that it quotes', async () => {
   const trader = await server.createTestUser();
-  await server.pool.query("ALTER TABLE users ADD CONSTRAINT failing_check CHECK (language <> 'tr')");
+  await server.pool.query(
+    "ALTER TABLE users ADD CONSTRAINT failing_check CHECK (language <> 'tr')",
+  );
   await trader.api.patch('/account').send({ language: 'tr' }).expect(500);
 
   expect(listLinesContaining(['failing_check'])).toHaveLength(1);
@@ -56,7 +71,10 @@ describe('a sign-in code that the mail server refuses', () => {
   let code;
 
   beforeAll(async () => {
-    const refusal = Object.assign(new Error(`550 <${email}>: no such user`), { code: 'EENVELOPE', responseCode: 550 });
+    const refusal = Object.assign(new Error(`550 <${email}>: no such user`), {
+      code: 'EENVELOPE',
+      responseCode: 550,
+    });
     const sendMail = vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(refusal);
     await server.api.post('/auth/code').send({ email }).expect(204);
     await waitUntil(() => listLinesContaining(['responseCode=550']).length > 0);

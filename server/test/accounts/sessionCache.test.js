@@ -9,7 +9,10 @@ let loadSession;
 let cache;
 beforeEach(() => {
   clock = createTestClock();
-  loadSession = vi.fn(async (key) => ({ userId: `owner-of-${key}`, expiresAt: '2999-01-01T00:00:00.000Z' }));
+  loadSession = vi.fn(async (key) => ({
+    userId: `owner-of-${key}`,
+    expiresAt: '2999-01-01T00:00:00.000Z',
+  }));
   cache = createSessionCache({ clock, loadSession, maxSize: 2, ttlMs: TTL_MS });
 });
 

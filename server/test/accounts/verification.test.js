@@ -21,7 +21,8 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-const sendBuyOrder = () => sendOrder(trader, { symbol: market.spotSymbol, side: 'buy', price: '10000', qty: '0.001' });
+const sendBuyOrder = () =>
+  sendOrder(trader, { symbol: market.spotSymbol, side: 'buy', price: '10000', qty: '0.001' });
 
 describe('uploads', () => {
   const sendUpload = (bytes) => trader.api.post('/uploads').attach('file', bytes, 'photo.jpg');
@@ -37,7 +38,9 @@ describe('uploads', () => {
   });
 
   test('EXIF data is removed', async () => {
-    const photo = createTestImage().withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } });
+    const photo = createTestImage().withExif({
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
+    });
     expect(await readStoredMetadata(photo)).not.toHaveProperty('exif');
   });
 
@@ -58,7 +61,10 @@ describe('uploads', () => {
   );
 
   test('only an unattached upload expires', async () => {
-    const [attachedId, unattachedId] = [await uploadTestImage(trader), await uploadTestImage(trader)];
+    const [attachedId, unattachedId] = [
+      await uploadTestImage(trader),
+      await uploadTestImage(trader),
+    ];
     await server.services.uploads.attachUploads(server.pool, trader.userId, [attachedId]);
     server.clock.advanceBy(DAY_MS + 1);
     await server.services.uploads.deleteExpiredUploads();
@@ -77,7 +83,11 @@ describe('verification', () => {
   test('a submission joins the end of the review queue with a normalized name', async () => {
     await submitVerification({ legalName: '  Test   Trader ' });
     const { items } = await server.services.verification.listPendingVerifications();
-    expect(items.at(-1)).toMatchObject({ email: trader.email, legalName: 'Test Trader', status: 'pending' });
+    expect(items.at(-1)).toMatchObject({
+      email: trader.email,
+      legalName: 'Test Trader',
+      status: 'pending',
+    });
   });
 
   test('a trader under 18 is refused', async () => {
@@ -102,20 +112,34 @@ describe('verification', () => {
   });
 
   test('a rejection gives its reason on the account and by e-mail', async () => {
-    await server.services.verification.rejectVerification({ ...(await submitVerification()), reason: 'Blurred' });
-    expect(await readBody(trader.api.get('/account'))).toMatchObject({ kycStatus: 'rejected', kycRejectionReason: 'Blurred' });
+    await server.services.verification.rejectVerification({
+      ...(await submitVerification()),
+      reason: 'Blurred',
+    });
+    expect(await readBody(trader.api.get('/account'))).toMatchObject({
+      kycStatus: 'rejected',
+      kycRejectionReason: 'Blurred',
+    });
     expect((await waitForEmail(server, trader.email)).text).toContain('Blurred');
   });
 
   test('a rejected trader can submit again', async () => {
-    await server.services.verification.rejectVerification({ ...(await submitVerification()), reason: 'Blurred' });
-    expect(await readBody(sendVerification(trader))).toMatchObject({ kycStatus: 'pending', kycRejectionReason: null });
+    await server.services.verification.rejectVerification({
+      ...(await submitVerification()),
+      reason: 'Blurred',
+    });
+    expect(await readBody(sendVerification(trader))).toMatchObject({
+      kycStatus: 'pending',
+      kycRejectionReason: null,
+    });
   });
 
   test('a submission is reviewed only once', async () => {
     const submission = await submitVerification();
     await server.services.verification.rejectVerification({ ...submission, reason: 'Blurred' });
-    await expect(server.services.verification.approveVerification(submission)).rejects.toMatchObject({ code: 'verification_not_pending' });
+    await expect(
+      server.services.verification.approveVerification(submission),
+    ).rejects.toMatchObject({ code: 'verification_not_pending' });
   });
 });
 

@@ -9,12 +9,18 @@ import { selectIsSignedIn } from '../../store/sessionSlice';
 import { ProfileScreen } from './ProfileScreen';
 
 const renderProfile = ({ routes, services }) =>
-  renderWithProviders(<ProfileScreen />, { routes: { 'GET /account': buildAccount(), ...routes }, services });
+  renderWithProviders(<ProfileScreen />, {
+    routes: { 'GET /account': buildAccount(), ...routes },
+    services,
+  });
 
-const pressButton = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 test('warns on a rooted phone', async () => {
-  await renderProfile({ services: { deviceInfo: { ...createFakeServices().deviceInfo, isRooted: () => true } } });
+  await renderProfile({
+    services: { deviceInfo: { ...createFakeServices().deviceInfo, isRooted: () => true } },
+  });
   await screen.findByText('trader@example.com');
   expect(screen.getByText(/rooted or jailbroken/)).toBeVisible();
 });
@@ -23,7 +29,11 @@ test('a wrong PIN leaves no biometric key on the phone', async () => {
   const biometrics = createFakeBiometrics();
   await renderProfile({
     services: { biometrics },
-    routes: { 'PUT /auth/biometric-key': createProblemResponse(422, 'invalid_pin', { remainingAttempts: 4 }) },
+    routes: {
+      'PUT /auth/biometric-key': createProblemResponse(422, 'invalid_pin', {
+        remainingAttempts: 4,
+      }),
+    },
   });
   const deleteKey = jest.spyOn(biometrics, 'deleteKey');
   await fireEventAsync.press(await screen.findByRole('switch'));
@@ -33,10 +43,13 @@ test('a wrong PIN leaves no biometric key on the phone', async () => {
 });
 
 describe('data deletion', () => {
-  const createRefusal = (blocker) => createProblemResponse(409, 'deletion_blocked', { blockers: [blocker] });
+  const createRefusal = (blocker) =>
+    createProblemResponse(409, 'deletion_blocked', { blockers: [blocker] });
 
   async function requestDeletion(response) {
-    const view = await renderProfile({ routes: { 'POST /account/deletion': response, 'POST /account/forfeits': {} } });
+    const view = await renderProfile({
+      routes: { 'POST /account/deletion': response, 'POST /account/forfeits': {} },
+    });
     await pressButton('Request data deletion');
     await pressButton('Delete my data');
     return view;
@@ -56,7 +69,9 @@ describe('data deletion', () => {
     {
       action: 'Convert: 120 ADA',
       blocker: { type: 'balance', asset: 'ADA', amount: '120', resolution: 'convert' },
-      expectedRoute: { params: { screen: TABS.trade, params: { mode: 'convert', fromAsset: 'ADA' } } },
+      expectedRoute: {
+        params: { screen: TABS.trade, params: { mode: 'convert', fromAsset: 'ADA' } },
+      },
     },
     {
       action: 'Close: ETHUSDT long',
@@ -73,15 +88,20 @@ describe('data deletion', () => {
       blocker: { type: 'transfer', id: '7', asset: 'BTC', amount: '0.5' },
       expectedRoute: { name: ROUTES.transferDetail, params: { transferId: '7' } },
     },
-  ])('"$action" opens the screen that clears the blocker', async ({ action, blocker, expectedRoute }) => {
-    const { navigationRef } = await requestDeletion(createRefusal(blocker));
-    await pressButton(action);
-    expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
-  });
+  ])(
+    '"$action" opens the screen that clears the blocker',
+    async ({ action, blocker, expectedRoute }) => {
+      const { navigationRef } = await requestDeletion(createRefusal(blocker));
+      await pressButton(action);
+      expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute);
+    },
+  );
 
   test('giving up the last blocker asks again instead of deleting', async () => {
     const dust = { asset: 'DOGE', amount: '0.4' };
-    const { fakeApi } = await requestDeletion(createRefusal({ ...dust, type: 'balance', resolution: 'forfeit' }));
+    const { fakeApi } = await requestDeletion(
+      createRefusal({ ...dust, type: 'balance', resolution: 'forfeit' }),
+    );
     await pressButton('Give up: 0.4 DOGE');
     await pressButton('Give up balance');
     await screen.findByText('Delete your account and data?');

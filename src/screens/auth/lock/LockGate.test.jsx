@@ -17,27 +17,47 @@ const OTHER_PIN = '246801';
 const BALANCE_TEXT = '100 USDT';
 
 const failAsOffline = () => Promise.reject(new TypeError('Network request failed'));
-const OFFLINE_ROUTES = { 'GET /account': failAsOffline, 'POST /auth/pin/verify': failAsOffline, 'DELETE /auth/session': failAsOffline };
+const OFFLINE_ROUTES = {
+  'GET /account': failAsOffline,
+  'POST /auth/pin/verify': failAsOffline,
+  'DELETE /auth/session': failAsOffline,
+};
 
 /** Renders a cold start with a stored session. */
-async function renderLocked({ hasVerifier = true, keychainItems, preferences = {}, routes, services } = {}) {
+async function renderLocked({
+  hasVerifier = true,
+  keychainItems,
+  preferences = {},
+  routes,
+  services,
+} = {}) {
   const secureStorage = createFakeStorage({ sessionToken: 'token' });
   if (hasVerifier) {
     await savePinVerifier(secureStorage, PIN);
   }
-  Object.entries(keychainItems ?? {}).forEach(([key, value]) => secureStorage.items.set(key, value));
-  const storage = createFakeStorage({ [INSTALL_MARKER_KEY]: 'true', 'preferences.v1': JSON.stringify(preferences) });
+  Object.entries(keychainItems ?? {}).forEach(([key, value]) =>
+    secureStorage.items.set(key, value),
+  );
+  const storage = createFakeStorage({
+    [INSTALL_MARKER_KEY]: 'true',
+    'preferences.v1': JSON.stringify(preferences),
+  });
   return renderWithProviders(
     <LockGate>
       <Text>{BALANCE_TEXT}</Text>
       <AccountHost />
     </LockGate>,
-    { isSignedIn: false, routes: { 'GET /account': buildAccount(), ...routes }, services: { storage, secureStorage, ...services } },
+    {
+      isSignedIn: false,
+      routes: { 'GET /account': buildAccount(), ...routes },
+      services: { storage, secureStorage, ...services },
+    },
   );
 }
 
 const expectUnlocked = async () => expect(await screen.findByText(BALANCE_TEXT)).toBeVisible();
-const expectSignedOut = (store) => waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
+const expectSignedOut = (store) =>
+  waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
 
 test('a wrong PIN keeps the content hidden and shows the attempts left', async () => {
   await renderLocked();
@@ -53,13 +73,19 @@ test('the PIN unlocks offline', async () => {
 });
 
 test('the fifth wrong PIN signs out, counting those before a restart', async () => {
-  const { store } = await renderLocked({ keychainItems: { pinFailureCount: '4' }, routes: OFFLINE_ROUTES });
+  const { store } = await renderLocked({
+    keychainItems: { pinFailureCount: '4' },
+    routes: OFFLINE_ROUTES,
+  });
   await enterPin(OTHER_PIN);
   await expectSignedOut(store);
 });
 
 test('without a verifier, a PIN that the server accepts becomes the verifier', async () => {
-  const { services } = await renderLocked({ hasVerifier: false, routes: { 'POST /auth/pin/verify': buildAccount() } });
+  const { services } = await renderLocked({
+    hasVerifier: false,
+    routes: { 'POST /auth/pin/verify': buildAccount() },
+  });
   await enterPin(PIN);
   await expectUnlocked();
   expect(await checkPinOnDevice(services.secureStorage, PIN)).toMatchObject({ isMatch: true });
@@ -72,22 +98,34 @@ test('without a verifier, an offline unlock asks for a connection', async () => 
 });
 
 test('pin_locked from the server revokes the session', async () => {
-  const { store, fakeApi } = await renderLocked({ hasVerifier: false, routes: { 'POST /auth/pin/verify': createProblemResponse(422, 'pin_locked') } });
+  const { store, fakeApi } = await renderLocked({
+    hasVerifier: false,
+    routes: { 'POST /auth/pin/verify': createProblemResponse(422, 'pin_locked') },
+  });
   await enterPin(PIN);
   await expectSignedOut(store);
   expect(fakeApi.listRequests('DELETE /auth/session')).toHaveLength(1);
 });
 
 test('biometrics unlock offline', async () => {
-  await renderLocked({ preferences: { hasBiometricKey: true }, routes: OFFLINE_ROUTES, services: { biometrics: createFakeBiometrics() } });
+  await renderLocked({
+    preferences: { hasBiometricKey: true },
+    routes: OFFLINE_ROUTES,
+    services: { biometrics: createFakeBiometrics() },
+  });
   await expectUnlocked();
 });
 
 test('an invalidated biometric key is registered again after the PIN', async () => {
   const biometrics = createFakeBiometrics();
-  jest.spyOn(biometrics, 'signPayload').mockRejectedValueOnce(new Error('Key permanently invalidated'));
+  jest
+    .spyOn(biometrics, 'signPayload')
+    .mockRejectedValueOnce(new Error('Key permanently invalidated'));
   const account = buildAccount({ biometricEnabled: true });
-  const { fakeApi, services } = await renderLocked({ routes: { 'GET /account': account, 'PUT /auth/biometric-key': account }, services: { biometrics } });
+  const { fakeApi, services } = await renderLocked({
+    routes: { 'GET /account': account, 'PUT /auth/biometric-key': account },
+    services: { biometrics },
+  });
   await waitFor(() => expect(services.toast.messages).toHaveLength(1));
   await enterPin(PIN);
   await expectUnlocked();
@@ -95,13 +133,20 @@ test('an invalidated biometric key is registered again after the PIN', async () 
 });
 
 test('an account without a PIN is not locked', async () => {
-  await renderLocked({ hasVerifier: false, routes: { 'GET /account': buildAccount({ hasPin: false }) } });
+  await renderLocked({
+    hasVerifier: false,
+    routes: { 'GET /account': buildAccount({ hasPin: false }) },
+  });
   await expectUnlocked();
 });
 
 test('resetting a forgotten PIN replaces the verifier and unlocks', async () => {
   const { services } = await renderLocked({
-    routes: { 'POST /auth/pin-reset/code': {}, 'POST /auth/pin-reset/verify': {}, 'POST /auth/pin-reset': buildAccount() },
+    routes: {
+      'POST /auth/pin-reset/code': {},
+      'POST /auth/pin-reset/verify': {},
+      'POST /auth/pin-reset': buildAccount(),
+    },
   });
   await fireEventAsync.press(screen.getByText('Forgot PIN?'));
   await fireEventAsync.press(screen.getByText('Send code'));
@@ -110,7 +155,9 @@ test('resetting a forgotten PIN replaces the verifier and unlocks', async () => 
   await enterPin(OTHER_PIN);
   await fireEventAsync.press(await screen.findByText('Done'));
   await expectUnlocked();
-  expect(await checkPinOnDevice(services.secureStorage, OTHER_PIN)).toMatchObject({ isMatch: true });
+  expect(await checkPinOnDevice(services.secureStorage, OTHER_PIN)).toMatchObject({
+    isMatch: true,
+  });
 });
 
 test('the content is covered while the app is inactive', async () => {

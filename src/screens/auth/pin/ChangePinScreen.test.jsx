@@ -10,7 +10,9 @@ const CURRENT_PIN = '135790';
 const NEW_PIN = '246801';
 
 async function changePin(response) {
-  const view = await renderWithProviders(<ChangePinScreen />, { routes: { 'POST /auth/pin/verify': buildAccount(), 'POST /auth/pin': response } });
+  const view = await renderWithProviders(<ChangePinScreen />, {
+    routes: { 'POST /auth/pin/verify': buildAccount(), 'POST /auth/pin': response },
+  });
   await act(() => savePinVerifier(view.services.secureStorage, CURRENT_PIN));
   for (const pin of [CURRENT_PIN, NEW_PIN, NEW_PIN]) {
     await enterPin(pin);
@@ -19,9 +21,13 @@ async function changePin(response) {
 }
 
 test('a change sends both PINs and shows when withdrawals resume', async () => {
-  const { fakeApi } = await changePin(buildAccount({ withdrawalHoldUntil: '2040-03-15T12:00:00.000Z' }));
+  const { fakeApi } = await changePin(
+    buildAccount({ withdrawalHoldUntil: '2040-03-15T12:00:00.000Z' }),
+  );
   expect(await screen.findByText(/Withdrawals resume: Mar \d+, 2040/)).toBeVisible();
-  expect(fakeApi.listRequests('POST /auth/pin')).toMatchObject([{ body: { pin: NEW_PIN, currentPin: CURRENT_PIN } }]);
+  expect(fakeApi.listRequests('POST /auth/pin')).toMatchObject([
+    { body: { pin: NEW_PIN, currentPin: CURRENT_PIN } },
+  ]);
 });
 
 test('a change with an unknown outcome leaves the next unlock to the server', async () => {

@@ -25,7 +25,11 @@ async function completeSetup(fakeApi) {
   await enterPin(PIN);
   await fireEventAsync.press(await screen.findByRole('checkbox'));
   await fireEventAsync.press(screen.getByText('Finish setup'));
-  await waitFor(() => expect(fakeApi.listRequests('PATCH /account')).toMatchObject([{ body: { hasAcceptedTerms: true } }]));
+  await waitFor(() =>
+    expect(fakeApi.listRequests('PATCH /account')).toMatchObject([
+      { body: { hasAcceptedTerms: true } },
+    ]),
+  );
 }
 
 test('a different confirmation restarts the entry and saves nothing', async () => {
@@ -43,7 +47,9 @@ test('finishing registers a biometric key with the new PIN', async () => {
 });
 
 test('a cancelled biometric prompt finishes without a key', async () => {
-  const { fakeApi } = await renderSetup({ biometrics: { ...createFakeBiometrics(), signPayload: async () => null } });
+  const { fakeApi } = await renderSetup({
+    biometrics: { ...createFakeBiometrics(), signPayload: async () => null },
+  });
   await completeSetup(fakeApi);
   expect(fakeApi.listRequests('PUT /auth/biometric-key')).toEqual([]);
 });

@@ -9,7 +9,10 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 describe('Welcome', () => {
   async function submitEmail(text, response = {}) {
-    const view = await renderWithProviders(<WelcomeScreen />, { isSignedIn: false, routes: { 'POST /auth/code': response } });
+    const view = await renderWithProviders(<WelcomeScreen />, {
+      isSignedIn: false,
+      routes: { 'POST /auth/code': response },
+    });
     await fireEventAsync.changeText(screen.getByLabelText('E-mail address'), text);
     await fireEventAsync.press(screen.getByText('Continue'));
     return view;
@@ -17,7 +20,12 @@ describe('Welcome', () => {
 
   test('opens code entry for the normalized address', async () => {
     const { navigationRef } = await submitEmail(' Trader@Example.com ');
-    await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject({ name: ROUTES.signInCode, params: { email: 'trader@example.com' } }));
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute()).toMatchObject({
+        name: ROUTES.signInCode,
+        params: { email: 'trader@example.com' },
+      }),
+    );
   });
 
   test('opens code entry when a code was sent moments ago', async () => {
@@ -45,7 +53,10 @@ describe('code entry', () => {
   }
 
   test('signs in with a code pasted as "123 456"', async () => {
-    const { store, fakeApi } = await enterCode('123 456', { token: 'new-token', user: buildAccount() });
+    const { store, fakeApi } = await enterCode('123 456', {
+      token: 'new-token',
+      user: buildAccount(),
+    });
     await waitFor(() => expect(selectToken(store.getState())).toBe('new-token'));
     expect(fakeApi.listRequests('POST /auth/verify')).toMatchObject([{ body: { code: '123456' } }]);
   });

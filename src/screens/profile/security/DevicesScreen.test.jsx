@@ -9,7 +9,9 @@ test('signing another device out removes it from the list', async () => {
     { id: '1', name: 'iPhone', isCurrent: true, ...TIMES },
     { id: '2', name: 'Pixel 9', isCurrent: false, ...TIMES },
   ];
-  await renderWithProviders(<DevicesScreen />, { routes: { 'GET /devices': { items }, 'DELETE /devices/2': () => items.pop() } });
+  await renderWithProviders(<DevicesScreen />, {
+    routes: { 'GET /devices': { items }, 'DELETE /devices/2': () => items.pop() },
+  });
 
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Sign out Pixel 9' }));
   await fireEventAsync.press(screen.getByRole('button', { name: 'Sign out device' }));

@@ -4,7 +4,10 @@ import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { VerificationFormScreen } from './VerificationFormScreen';
 
 const renderForm = (services) =>
-  renderWithProviders(<VerificationFormScreen />, { routes: { 'GET /account': buildAccount({ kycStatus: 'none' }) }, services });
+  renderWithProviders(<VerificationFormScreen />, {
+    routes: { 'GET /account': buildAccount({ kycStatus: 'none' }) },
+    services,
+  });
 
 async function enterDateOfBirth(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
