@@ -17,9 +17,10 @@ export const useTickerField = (symbol, fieldName) =>
 export function useBookQuery(symbol) {
   useChannel(`book:${symbol}`);
   const currentData = useSelector((state) => selectBook(state, symbol));
+  // Each focus requests the book, so that one from an earlier visit is replaced while the socket is down.
   const { error, isFetching, refetch } = useGetOrderBookQuery(
     { symbol, depth: BOOK_DEPTH },
-    { skip: currentData !== undefined },
+    { skip: !useIsFocused(), refetchOnMountOrArgChange: true },
   );
   return { currentData, error, isFetching, refetch };
 }

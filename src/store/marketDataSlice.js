@@ -53,6 +53,8 @@ export const marketDataSlice = createSlice({
     rankedAtMs: 0,
     sparklinesBySymbol: {},
     booksBySymbol: {},
+    /** Whether a book frame arrived after the latest request for that book was sent. */
+    hasNewerBookFrameBySymbol: {},
     /** Newest first. */
     tradesBySymbol: {},
   },
@@ -65,7 +67,10 @@ export const marketDataSlice = createSlice({
     ticksReceived(state, { payload: batch }) {
       storeTickers(state, Object.values(batch.tickersBySymbol), batch.receivedAtMs);
       storeTrades(state, batch.trades);
-      Object.assign(state.booksBySymbol, batch.booksBySymbol);
+      for (const [symbol, book] of Object.entries(batch.booksBySymbol)) {
+        state.booksBySymbol[symbol] = book;
+        state.hasNewerBookFrameBySymbol[symbol] = true;
+      }
     },
   },
   // A response can be older than a frame that arrived while its request was in flight.
@@ -78,8 +83,14 @@ export const marketDataSlice = createSlice({
         );
         storeTickers(state, newerTickers, meta.fulfilledTimeStamp);
       })
+      .addMatcher(api.endpoints.getOrderBook.matchPending, (state, { meta }) => {
+        state.hasNewerBookFrameBySymbol[meta.arg.originalArgs.symbol] = false;
+      })
       .addMatcher(api.endpoints.getOrderBook.matchFulfilled, (state, { payload, meta }) => {
-        state.booksBySymbol[meta.arg.originalArgs.symbol] ??= payload;
+        const { symbol } = meta.arg.originalArgs;
+        if (!state.hasNewerBookFrameBySymbol[symbol]) {
+          state.booksBySymbol[symbol] = payload;
+        }
       })
       .addMatcher(api.endpoints.listTrades.matchFulfilled, (state, { payload, meta }) => {
         storeTrades(state, payload.items);

@@ -24,7 +24,7 @@ async function renderBook(market = BTC_SPOT) {
   const result = await renderWithProviders(
     <OrderBook market={market} onSelectLevel={onSelectLevel} />,
     {
-      routes: MARKET_ROUTES,
+      routes: { ...MARKET_ROUTES },
       preloadedState: createMarketState(),
     },
   );
@@ -77,4 +77,14 @@ test('the book channel is released when the screen loses focus', async () => {
   expect(socket.listChannels()).toContain('book:BTC-USDT');
   await act(async () => navigationRef.navigate(ROUTES.profile));
   expect(socket.listChannels()).not.toContain('book:BTC-USDT');
+});
+
+test('the book of an earlier visit is replaced on focus without a socket frame', async () => {
+  const { fakeApi, navigationRef } = await renderBook();
+  await act(async () => navigationRef.navigate(ROUTES.profile));
+  fakeApi.routes['GET /markets/BTC-USDT/book'] = { bids: [['70000', '1']], asks: [] };
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('70,000.0')).toBeOnTheScreen();
 });
