@@ -42,7 +42,7 @@ export function useRequestForm() {
 
   useEffect(() => {
     if (params) {
-      dispatch(requestDraftChanged(params));
+      dispatch(requestDraftChanged({ reference: null, ...params }));
     }
   }, [dispatch, params]);
 
