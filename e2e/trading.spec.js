@@ -121,6 +121,22 @@ test('acceptance check 10: going offline shows the banner and disables submit', 
   await expect(getButton(page, 'You are offline')).toBeDisabled();
 });
 
+test('Retry after a lost reply places one order', async ({ page, signInTrader }) => {
+  const trader = await signInTrader(FUNDED_USER);
+  await openTab(page, 'Trade');
+  await selectOrderOption(page, 'Market');
+  await getInput(page, 'Total (USDT)').fill('20');
+  await getButton(page, 'Buy BTC').click();
+  const dropReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/orders', dropReply, { times: 1 });
+
+  await getButton(page, 'Confirm buy').click();
+  await getButton(page, 'Retry').click();
+  await dismissOrderResult(page, 'Order filled');
+
+  expect((await trader.api.get('/orders')).items).toHaveLength(1);
+});
+
 test('dragging the leverage slider past its end selects the maximum', async ({
   page,
   signInTrader,

@@ -68,6 +68,19 @@ test('order lists', async ({ page, signInTrader }) => {
   await captureScreen(page, 'orders-detail-filled');
 });
 
+test('loading and error states', async ({ page, signInTrader }) => {
+  await signInTrader(FUNDED_USER);
+  const pendingRoutes = [];
+  await page.route('**/fills*', (route) => pendingRoutes.push(route));
+  await openTab(page, 'Orders');
+  await openSection(page, 'Fills');
+  await captureScreen(page, 'orders-loading');
+
+  await pendingRoutes[0].fulfill({ status: 503, json: { code: 'service_unavailable' } });
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'orders-error');
+});
+
 test('futures history', async ({ page, server, signInTrader }) => {
   const trader = await signInTrader(FUNDED_USER);
   const movePrice = (price) => server.api.post('/dev/prices', { symbol: 'ETH-USDT', price });

@@ -58,7 +58,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
     boxShadow: `0 10px 24px -12px ${colors.scrim}`,
   },
   content: {

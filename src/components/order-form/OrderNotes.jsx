@@ -1,4 +1,4 @@
-import { PRICE_PROTECTION_RATE } from '@daric/trading-rules/orders';
+import { isPriceWithinLimit, PRICE_PROTECTION_RATE } from '@daric/trading-rules/orders';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -26,9 +26,19 @@ export function OrderNotes({ market, pricing: { terms, isImmediate }, isPartial 
   const { t } = useTranslation();
   const { formatPriceWithUnit, formatRate } = useMarketFormatters(market.symbol);
   const worstPrice = terms.price ?? terms.protectionPrice;
+  const isTriggerOutsideLimit =
+    terms.price &&
+    terms.triggerPrice &&
+    !isPriceWithinLimit(terms.side, terms.triggerPrice, terms.price);
   return (
     <View style={styles.notes}>
       {isPartial && <Callout icon={TriangleAlert} message={t('trade.confirm.insufficientDepth')} />}
+      {isTriggerOutsideLimit && (
+        <Callout
+          icon={TriangleAlert}
+          message={t(`trade.confirm.triggerOutsideLimit.${terms.side}`)}
+        />
+      )}
       {terms.triggerPrice && (
         <Note
           icon={Crosshair}

@@ -31,7 +31,7 @@ export function OrderTermRows({ terms: { symbol, triggerPrice, price, timeInForc
   );
 }
 
-/** The size of an Order, what it has filled and cost, and what it still locks. */
+/** What an Order has filled and cost, and what it still locks. */
 export function OrderFillRows({ order }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
@@ -40,7 +40,7 @@ export function OrderFillRows({ order }) {
   );
   return (
     <>
-      {order.status !== 'filled' && (
+      {hasFills(order) && order.status !== 'filled' && (
         <DetailRow label={t('orders.field.amount')} value={formatOrderSize(order)} />
       )}
       {hasFills(order) && (

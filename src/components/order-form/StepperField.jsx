@@ -110,7 +110,6 @@ export function StepperField({
             variant="body"
             weight="semibold"
             placeholder={placeholder}
-            selectTextOnFocus
             style={styles.input}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}

@@ -13,10 +13,6 @@ import { OrderBook } from '../order-book/OrderBook';
 import { ScrollBody } from '../ScrollBody';
 
 const REFRESHED_TAGS = ['Balances', 'Orders', 'Positions', 'Markets'];
-const DIMENSIONS_BY_KIND = {
-  spot: { chartHeight: 90, levelCount: 10 },
-  futures: { chartHeight: 48, levelCount: 8 },
-};
 
 function KeyboardBar({ submitButton }) {
   const { t } = useTranslation();
@@ -41,6 +37,8 @@ function KeyboardBar({ submitButton }) {
  */
 export function TradingLayout({
   market,
+  chartHeight,
+  levelCount,
   subheader,
   summary,
   submitButton,
@@ -51,7 +49,6 @@ export function TradingLayout({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { chartHeight, levelCount } = DIMENSIONS_BY_KIND[market.kind];
   const refreshControl = usePullToRefresh(() => {
     dispatch(api.util.invalidateTags(REFRESHED_TAGS));
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));

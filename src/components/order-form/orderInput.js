@@ -1,5 +1,6 @@
 import {
   Decimal,
+  getMax,
   getMin,
   roundDownToIncrement,
   roundHalfUp,
@@ -23,6 +24,15 @@ export function roundPrice(price, { tickSize }, limitSide) {
 /** Rounds a typed qty down to the step. Returns undefined for an empty or zero result. */
 export const roundQty = (qty, { stepSize }) =>
   keepPositive(roundDownToIncrement(qty || 0, stepSize));
+
+/** Returns the power of ten of the base asset that is worth nearest to 1 USDT at `price`. */
+export function getQtyIncrement({ stepSize }, price) {
+  if (!isPositive(price)) {
+    return stepSize;
+  }
+  const exponent = -Math.round(Math.log10(Number(price)));
+  return getMax(`1e${exponent}`, stepSize).toString();
+}
 
 export const applyPercent = (amount, percent) => Decimal(amount).times(percent).div(100);
 

@@ -67,6 +67,7 @@ export function resolveOrderPricing({ market, draft, book, currentPrice }) {
     currentPrice,
     expectedPrice,
     lockPrice: expectedPrice && getLockPrice({ ...terms, bestPrice, tickSize }),
+    isStop,
     isImmediate,
     violation,
     isValid: Boolean(expectedPrice) && (!isStop || Boolean(terms.triggerPrice)) && !violation,
@@ -74,10 +75,9 @@ export function resolveOrderPricing({ market, draft, book, currentPrice }) {
 }
 
 /** A stop-limit order can match on arrival once it triggers, so it is estimated as a taker. */
-function isMakerOrder({ terms, isImmediate }) {
+function isMakerOrder({ terms, isStop, isImmediate }) {
   return (
-    terms.timeInForce === 'post_only' ||
-    (terms.timeInForce === 'gtc' && !terms.triggerPrice && !isImmediate)
+    terms.timeInForce === 'post_only' || (terms.timeInForce === 'gtc' && !isStop && !isImmediate)
   );
 }
 

@@ -1,21 +1,21 @@
 import { hasReachedLossPrice } from '@daric/trading-rules/liquidation';
-import { calculatePnl, calculateReturnOnMargin } from '@daric/trading-rules/positions';
 import { useTranslation } from 'react-i18next';
 import { PriceField } from '../../components/order-form/RoundedField';
 import { FieldHint } from '../../components/order-form/StepperField';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 import { getSignColor } from '../../utils/numberFormatters';
+import { estimateExitPnl } from './estimateExitPnl';
 import { resolveExitPrice } from './resolveExitPrice';
 
 const EXIT_KINDS = ['tp', 'sl'];
 
-function PnlHint({ market, position, price }) {
+function PnlHint({ market, ...exit }) {
   const { t } = useTranslation();
   const { formatEstimate, formatRate } = useMarketFormatters(market.symbol);
-  const pnl = calculatePnl(position, price);
+  const { pnl, returnOnMargin } = estimateExitPnl(exit);
   const values = {
     amount: formatEstimate(pnl.abs()),
-    percent: formatRate(calculateReturnOnMargin(position, price), { decimals: 1, isSigned: true }),
+    percent: formatRate(returnOnMargin, { decimals: 1, isSigned: true }),
   };
   return (
     <FieldHint
@@ -67,7 +67,9 @@ function ExitPriceField({
       }
       onChangeValue={onChangeValue}
     >
-      {isUsable && position && <PnlHint market={market} position={position} price={price} />}
+      {isUsable && position && (
+        <PnlHint market={market} position={position} price={price} liqPrice={liqPrice} />
+      )}
       {warningCode && (
         <FieldHint color="accentText" text={t(`futures.exit.warning.${warningCode}`)} />
       )}

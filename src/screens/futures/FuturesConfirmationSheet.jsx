@@ -1,5 +1,4 @@
 import { hasReachedLossPrice } from '@daric/trading-rules/liquidation';
-import { calculatePnl } from '@daric/trading-rules/positions';
 import Layers from 'lucide-react-native/icons/layers';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -13,13 +12,14 @@ import { PlaceOrderSheet } from '../../components/order-form/PlaceOrderSheet';
 import { SheetAmountHeading } from '../../components/order-form/SheetAmountHeading';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 import { getSignColor } from '../../utils/numberFormatters';
+import { estimateExitPnl } from './estimateExitPnl';
 
-function ExitPriceRow({ label, symbol, position, price }) {
+function ExitPriceRow({ label, symbol, estimate: { position, liqPrice }, price }) {
   const { formatEstimate, formatPrice } = useMarketFormatters(symbol);
   if (!price) {
     return null;
   }
-  const pnl = calculatePnl(position, price);
+  const { pnl } = estimateExitPnl({ position, price, liqPrice });
   return (
     <DetailRow
       label={label}
@@ -68,13 +68,13 @@ export function FuturesConfirmationSheet({ market, plan, onPlaced, onClose }) {
         <ExitPriceRow
           label={t('futures.exit.name.tp')}
           symbol={symbol}
-          position={position}
+          estimate={estimate}
           price={request.tp}
         />
         <ExitPriceRow
           label={t('futures.exit.name.sl')}
           symbol={symbol}
-          position={position}
+          estimate={estimate}
           price={request.sl}
         />
       </Card>

@@ -5,12 +5,28 @@ import { SubmitOrderButton } from '../../components/order-form/SubmitOrderButton
 import { TradingLayout } from '../../components/order-form/TradingLayout';
 import { useSideParam } from '../../components/order-form/useSideParam';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
+import { hasLimitPrice, hasTriggerPrice } from '../../utils/orderClassification';
 import { FundingBar } from './FundingBar';
 import { FuturesActivity } from './FuturesActivity';
 import { FuturesConfirmationSheet } from './FuturesConfirmationSheet';
 import { FuturesOrderFields } from './FuturesOrderFields';
 import { LeverageSheet, useNeedsRiskAcknowledgement } from './LeverageSheet';
 import { useFuturesOrderForm } from './useFuturesOrderForm';
+
+const CHART_HEIGHT = 44;
+const MIN_BOOK_LEVEL_COUNT = 8;
+const BOOK_LEVELS_PER_FIELD = 1.4;
+
+/** Returns how many levels a side fill the height of the form with its optional fields. */
+function countBookLevels({ draft: { orderType }, exitPrices }) {
+  const priceFieldCount = [hasLimitPrice(orderType), hasTriggerPrice(orderType)].filter(
+    Boolean,
+  ).length;
+  const exitFieldCount = exitPrices ? 2 : 0;
+  return (
+    MIN_BOOK_LEVEL_COUNT + Math.floor((priceFieldCount + exitFieldCount) * BOOK_LEVELS_PER_FIELD)
+  );
+}
 
 function FuturesSummary({ symbol, available, estimate }) {
   const { t } = useTranslation();
@@ -64,6 +80,8 @@ export function FuturesPanel({ market }) {
       <TradingLayout
         market={market}
         subheader={<FundingBar symbol={market.symbol} />}
+        chartHeight={CHART_HEIGHT}
+        levelCount={countBookLevels(form)}
         onSelectLevel={actions.selectLevel}
         summary={
           <FuturesSummary

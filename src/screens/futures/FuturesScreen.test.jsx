@@ -193,6 +193,13 @@ describe('position', () => {
     expect(screen.getByText(/liquidated before this stop-loss/)).toBeOnTheScreen();
   });
 
+  it('limits the loss at a stop-loss beyond the liquidation price to the margin', async () => {
+    await renderFutures({ positions: [createPosition({ sl: '60500' })] });
+    await pressControl('TP / SL');
+
+    expect(screen.getByText('Loss 32.00 USDT (−100.0%)')).toBeOnTheScreen();
+  });
+
   it('sends only the changed exits, with null for a cleared one', async () => {
     const { fakeApi } = await renderFutures({
       positions: [createPosition({ tp: '66000', sl: '61500' })],

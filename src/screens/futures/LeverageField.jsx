@@ -57,7 +57,6 @@ export function LeverageField({ market, leverage, onChange }) {
             aria-label={t('futures.leverage.inputLabel')}
             variant="display"
             weight="bold"
-            selectTextOnFocus
             {...inputProps}
             inputMode="numeric"
             style={[styles.input, { flexBasis: inputProps.value.length * DIGIT_WIDTH }]}

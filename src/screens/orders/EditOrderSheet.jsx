@@ -4,6 +4,7 @@ import { useAmendOrderMutation } from '../../api';
 import { Card, DetailRow } from '../../components';
 import { FieldGroup } from '../../components/order-form/FieldGroup';
 import { OrderBadge } from '../../components/order-form/OrderBadge';
+import { getQtyIncrement } from '../../components/order-form/orderInput';
 import { Note, OrderNotes } from '../../components/order-form/OrderNotes';
 import { OrderPriceFields } from '../../components/order-form/OrderPriceFields';
 import { PriceRow } from '../../components/order-form/OrderRows';
@@ -14,7 +15,6 @@ import { useViolationMessage } from '../../components/order-form/useViolationMes
 import { useMarket } from '../../hooks/useCatalog';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 import { hasFills } from '../../utils/orderClassification';
-import { getQtyIncrement } from '../trade/planSpotOrder';
 import { createAmendmentDraft, planOrderAmendment } from './planOrderAmendment';
 
 export function EditOrderSheet({ order, onClose }) {

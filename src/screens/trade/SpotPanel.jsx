@@ -16,6 +16,9 @@ import { SpotActivity } from './SpotActivity';
 import { SpotConfirmationSheet } from './SpotConfirmationSheet';
 import { SpotSizeFields } from './SpotSizeFields';
 
+const CHART_HEIGHT = 90;
+const BOOK_LEVEL_COUNT = 10;
+
 function SpotSummary({ market, side, available, estimate }) {
   const { t } = useTranslation();
   const { formatBaseAmount, formatQuoteAmount, formatEstimate } = useMarketFormatters(
@@ -61,6 +64,8 @@ export function SpotPanel({ market }) {
     <>
       <TradingLayout
         market={market}
+        chartHeight={CHART_HEIGHT}
+        levelCount={BOOK_LEVEL_COUNT}
         onSelectLevel={actions.selectLevel}
         summary={
           <SpotSummary market={market} side={side} available={available} estimate={plan.estimate} />

@@ -196,6 +196,16 @@ describe('confirmation', () => {
     });
   });
 
+  it('warns of a stop-limit buy whose limit is below its trigger', async () => {
+    await renderTrade();
+    await selectOrderOption('Stop-limit');
+    await enterText('Trigger (USDT)', '66000');
+    await enterText(AMOUNT, '0.001');
+    await pressControl('Buy BTC');
+
+    expect(screen.getByText(/limit price is below your trigger/)).toBeOnTheScreen();
+  });
+
   it('sends the selected time in force', async () => {
     const { fakeApi } = await renderTrade();
     await selectOrderOption('Fill or kill (FOK)');

@@ -1,4 +1,4 @@
-import { Decimal, getMax, roundDown } from '@daric/trading-rules/decimal';
+import { Decimal, roundDown } from '@daric/trading-rules/decimal';
 import { calculateSpotFee, SPOT_FEE_RATES } from '@daric/trading-rules/fees';
 import { calculateNotional, QUOTE_PRECISION } from '@daric/trading-rules/notional';
 import { findOrderViolation } from '@daric/trading-rules/orders';
@@ -10,15 +10,6 @@ import {
   roundQty,
 } from '../../components/order-form/orderInput';
 import { estimateExecution } from '../../components/order-form/orderPricing';
-
-/** Returns the power of ten of the base asset that is worth nearest to 1 USDT at `price`. */
-export function getQtyIncrement({ stepSize }, price) {
-  if (!isPositive(price)) {
-    return stepSize;
-  }
-  const exponent = -Math.round(Math.log10(Number(price)));
-  return getMax(`1e${exponent}`, stepSize).toString();
-}
 
 function convertPercentToSize(percent, side, available) {
   const amount = applyPercent(available ?? 0, percent);
