@@ -1,15 +1,12 @@
-import { captureScreen } from '../support/captureScreen.js';
+import { createScreenCapturer } from '../support/createScreenCapturer.js';
 import { readEmailCode } from '../support/emails.js';
 import { enterPin } from '../support/enterPin.js';
-import { expect, getVisibleText, test, TEST_PIN } from '../support/fixtures.js';
+import { expect, test, TEST_PIN } from '../support/fixtures.js';
 import { clickButton } from '../support/profile.js';
 
 const OTHER_PIN = '246801';
 
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `auth-${name}`);
-}
+const captureWhenVisible = createScreenCapturer('auth');
 
 test('sign-up', async ({ page, server }) => {
   const email = 'newcomer@example.com';

@@ -1,6 +1,6 @@
-import { captureScreen } from '../support/captureScreen.js';
+import { createScreenCapturer } from '../support/createScreenCapturer.js';
 import { enterPin } from '../support/enterPin.js';
-import { expect, getVisibleText, openTab, test, TEST_PIN } from '../support/fixtures.js';
+import { expect, openTab, test, TEST_PIN } from '../support/fixtures.js';
 import {
   addVirtualAuthenticator,
   clickButton,
@@ -8,10 +8,7 @@ import {
   openProfile,
 } from '../support/profile.js';
 
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, `profile-${name}`);
-}
+const captureWhenVisible = createScreenCapturer('profile');
 
 const closeSheet = (page) => page.keyboard.press('Escape');
 

@@ -17,7 +17,7 @@ export function createUploadHandlers(uploads) {
 
     async getUpload({ session, params }, response) {
       const { contentType, content } = await uploads.getOwnUpload(session.userId, params.id);
-      response.set('Cache-Control', 'private, no-store').type(contentType).send(content);
+      response.type(contentType).send(content);
     },
   };
 }
