@@ -1,7 +1,7 @@
 import { systemClock } from '../src/clock.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { createLogger } from '../src/logger.js';
-import { createLocalMessageBus } from '../src/messaging/localMessageBus.js';
+import { createMessageBus } from '../src/messaging/createMessageBus.js';
 import { createServer } from '../src/server.js';
 import { createFakeChains } from './chain/index.js';
 import { startDevInbox } from './inbox/index.js';
@@ -14,6 +14,7 @@ export async function createDevServer({
   config,
   clock = systemClock,
   logger = createLogger(config),
+  messageBus,
   ...overrides
 }) {
   await migrateDatabase(config, logger);
@@ -25,7 +26,7 @@ export async function createDevServer({
     logger,
     mailer: inbox.mailer,
     chainGateways: fakeChains.chainGateways,
-    messageBus: createLocalMessageBus(),
+    messageBus: messageBus ?? (await createMessageBus(config, logger)),
     extraFeatureFactories: {
       devInbox: inbox.createFeature,
       devChain: fakeChains.createFeature,

@@ -1,13 +1,17 @@
-import { cleanEnv, host, num, port, str } from 'envalid';
+import { host, num, port, str } from 'envalid';
+import { createUrlValidator, readEnvironment } from './readEnvironment.js';
+
+const natsUrl = createUrlValidator('nats', 'tls');
 
 /** Validates the environment variables that every entry point needs. */
 export function loadConfig(environment) {
-  const variables = cleanEnv(environment, {
+  const variables = readEnvironment(environment, {
     DATABASE_URL: str({ desc: 'PostgreSQL connection URL' }),
+    NATS_URL: natsUrl({ default: undefined }),
     HOST: host({ default: '127.0.0.1' }),
     PORT: port({ default: 4000 }),
     PUBLIC_URL: str({ desc: 'Origin at which clients reach this server' }),
-    SECRET_KEY: str({ desc: 'Key for keyed hashes of e-mail codes' }),
+    SECRET_KEY: str({ desc: 'Root key of keyed hashes and of the mail queue' }),
     TRUSTED_PROXY_COUNT: num({
       default: 0,
       desc: 'Number of reverse proxies in front of the server',
@@ -19,6 +23,7 @@ export function loadConfig(environment) {
   });
   return {
     databaseUrl: variables.DATABASE_URL,
+    natsUrl: variables.NATS_URL,
     host: variables.HOST,
     port: variables.PORT,
     publicUrl: variables.PUBLIC_URL,

@@ -1,6 +1,7 @@
 import { createAccountsFeature } from './accounts/index.js';
 import { createAgentConsoleFeature } from './agent-console/index.js';
 import { createAuthFeature } from './auth/index.js';
+import { createClusterFeature } from './cluster/index.js';
 import { createConvertFeature } from './convert/index.js';
 import { createDeletionFeature } from './deletion/index.js';
 import { createEngineFeature } from './engine/index.js';
@@ -42,6 +43,7 @@ export const FEATURE_FACTORIES = {
   deletion: createDeletionFeature,
   markets: createMarketsFeature,
   engine: createEngineFeature,
+  cluster: createClusterFeature,
   marketData: createMarketDataFeature,
   orders: createOrdersFeature,
   futures: createFuturesFeature,

@@ -4,51 +4,87 @@ import https from 'node:https';
 import { loadChainConfig } from './chains/chainConfig.js';
 import { createChainGateways } from './chains/createChainGateways.js';
 import { systemClock } from './clock.js';
+import { assertDatabaseMigrated } from './db/migrate.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
-import { createLocalMessageBus } from './messaging/localMessageBus.js';
+import { createMessageBus } from './messaging/createMessageBus.js';
 import { createMonitoringFeature } from './monitoring/index.js';
 import { loadProductionConfig } from './productionConfig.js';
 import { createServer } from './server.js';
 
-function loadConfigOrExit() {
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+// An idle connection outlasts a proxy's usual 60 s, so the proxy never reuses one that is closing.
+const HTTP_OPTIONS = { keepAliveTimeout: 65_000, headersTimeout: 20_000, requestTimeout: 120_000 };
+
+function createHttpServer({ tlsCertFile, tlsKeyFile }) {
+  if (!tlsCertFile) {
+    return http.createServer(HTTP_OPTIONS);
+  }
   try {
-    return { config: loadProductionConfig(process.env), chainConfig: loadChainConfig(process.env) };
-  } catch (error) {
-    console.error(`Invalid configuration: ${error.message}`);
-    process.exit(1);
+    const credentials = { cert: readFileSync(tlsCertFile), key: readFileSync(tlsKeyFile) };
+    return https.createServer({ ...HTTP_OPTIONS, ...credentials });
+  } catch (cause) {
+    throw new Error(`TLS_CERT_FILE or TLS_KEY_FILE is unusable: ${cause.message}`, { cause });
   }
 }
 
-function createHttpServer({ tlsCertFile, tlsKeyFile }) {
-  return tlsCertFile
-    ? https.createServer({ cert: readFileSync(tlsCertFile), key: readFileSync(tlsKeyFile) })
-    : http.createServer();
+function stopOnSignals(server, logger) {
+  let isStopping = false;
+
+  // npm forwards a signal that the process group has already received.
+  async function stopServer(signal) {
+    if (isStopping) {
+      return;
+    }
+    isStopping = true;
+    logger.info({ signal }, 'Server stopping');
+    setTimeout(() => {
+      logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
+      process.exit(1);
+    }, SHUTDOWN_TIMEOUT_MS);
+    await server.stop();
+    logger.info('Server stopped');
+    process.exit();
+  }
+
+  process.on('SIGINT', stopServer).on('SIGTERM', stopServer);
 }
 
-const { config, chainConfig } = loadConfigOrExit();
-const logger = createLogger(config);
-const server = createServer({
-  config,
-  logger,
-  clock: systemClock,
-  mailer: createSmtpMailer({
-    smtpUrl: config.smtpUrl,
-    mailFrom: config.mailFrom,
-    isTlsRequired: config.isSmtpTlsRequired,
-  }),
-  chainGateways: createChainGateways(chainConfig),
-  messageBus: createLocalMessageBus(),
-  httpServer: createHttpServer(config),
-  extraFeatureFactories: { monitoring: createMonitoringFeature },
-});
-
-logger.info({ port: await server.start() }, 'Server started');
-
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, async () => {
-    logger.info({ signal }, 'Server stopping');
-    await server.stop();
-    process.exit();
+async function startServer() {
+  const config = loadProductionConfig(process.env);
+  const chainGateways = createChainGateways(loadChainConfig(process.env));
+  const httpServer = createHttpServer(config);
+  const logger = createLogger(config);
+  // Node's own report would print the members that the logger redacts.
+  process.on('uncaughtException', (err) => {
+    logger.fatal({ err }, 'Uncaught exception');
+    process.exit(1);
   });
+
+  await assertDatabaseMigrated(config);
+  const server = createServer({
+    config,
+    logger,
+    httpServer,
+    chainGateways,
+    clock: systemClock,
+    mailer: createSmtpMailer({
+      smtpUrl: config.smtpUrl,
+      mailFrom: config.mailFrom,
+      isTlsRequired: config.isSmtpTlsRequired,
+    }),
+    messageBus: await createMessageBus(config, logger),
+    extraFeatureFactories: { monitoring: createMonitoringFeature },
+  });
+  const port = await server.start();
+  stopOnSignals(server, logger);
+  logger.info({ port }, 'Server started');
+}
+
+try {
+  await startServer();
+} catch (error) {
+  console.error(`Cannot start: ${error.message}`);
+  process.exit(1);
 }

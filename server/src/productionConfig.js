@@ -1,8 +1,11 @@
-import { cleanEnv, host, port, str, url } from 'envalid';
+import { host, port, str } from 'envalid';
 import { loadConfig } from './config.js';
 import { isLoopbackHost } from './isLoopbackHost.js';
+import { createUrlValidator, readEnvironment } from './readEnvironment.js';
 
 const MIN_SECRET_KEY_LENGTH = 32;
+
+const smtpUrl = createUrlValidator('smtp', 'smtps');
 
 /** Returns `databaseUrl` with certificate verification on, unless the database is on this machine. */
 function requireDatabaseTls(databaseUrl) {
@@ -45,8 +48,8 @@ function assertSecureConfig({ publicUrl, secretKey, tlsCertFile, tlsKeyFile, tru
 /** Like `loadConfig`, with the settings and the TLS rules of the production entry point. */
 export function loadProductionConfig(environment) {
   const baseConfig = loadConfig(environment);
-  const variables = cleanEnv(environment, {
-    SMTP_URL: url({ example: 'smtps://user:password@mail.example.com' }),
+  const variables = readEnvironment(environment, {
+    SMTP_URL: smtpUrl({ example: 'smtps://user:password@mail.example.com' }),
     MAIL_FROM: str({ example: 'Daric <no-reply@example.com>' }),
     TLS_CERT_FILE: str({ default: '' }),
     TLS_KEY_FILE: str({ default: '' }),
@@ -70,7 +73,7 @@ export function loadProductionConfig(environment) {
 
 /** The settings of the command-line tools, which need only the database. */
 export function loadCliConfig(environment) {
-  const { DATABASE_URL } = cleanEnv(environment, {
+  const { DATABASE_URL } = readEnvironment(environment, {
     DATABASE_URL: str({ desc: 'PostgreSQL connection URL' }),
   });
   return { databaseUrl: requireDatabaseTls(DATABASE_URL), logLevel: 'warn' };

@@ -1,11 +1,16 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { setTimeout as delay } from 'node:timers/promises';
 import { createPool } from './db/pool.js';
 import { FEATURE_FACTORIES } from './features.js';
+import { createAdmissionControl } from './http/admissionControl.js';
 import { createApp } from './http/createApp.js';
+import { addTradingRateLimits } from './http/tradingRateLimit.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createLogger } from './logger.js';
 
+const MAX_CONNECTION_COUNT = 40_000;
+const DRAIN_TIMEOUT_MS = 10_000;
 const CLOSE_TIMEOUT_MS = 2000;
 
 /**
@@ -44,11 +49,18 @@ export function createServer({
     },
   );
   const mergeFeatureMaps = (key) => Object.assign({}, ...features.map((feature) => feature[key]));
-  const routers = features.flatMap((feature) => feature.router ?? []);
-  httpServer.on(
-    'request',
-    createApp({ ...context, handlers: mergeFeatureMaps('handlers'), routers }),
-  );
+  const admissionControl = createAdmissionControl(context);
+  const app = createApp({
+    ...context,
+    admissionControl,
+    handlers: addTradingRateLimits(config, mergeFeatureMaps('handlers')),
+    routers: [
+      admissionControl.admitRequest,
+      ...features.flatMap((feature) => feature.router ?? []),
+    ],
+  });
+  httpServer.maxConnections = MAX_CONNECTION_COUNT;
+  httpServer.on('request', app);
 
   let jobRunner;
   return {
@@ -62,6 +74,7 @@ export function createServer({
       jobRunner = await startJobRunner({
         config,
         logger,
+        isEnabled: services.cluster.isActive,
         jobs: mergeFeatureMaps('jobs'),
         schedules: mergeFeatureMaps('schedules'),
       });
@@ -69,9 +82,11 @@ export function createServer({
       return httpServer.address().port;
     },
 
+    /** Finishes the admitted requests and the running jobs, then the engine's queue. */
     async stop() {
       const closePromise = once(httpServer.close(), 'close');
-      await jobRunner?.stop();
+      const drainPromise = Promise.all([admissionControl.drainRequests(), jobRunner?.stop()]);
+      await Promise.race([drainPromise, delay(DRAIN_TIMEOUT_MS, undefined, { ref: false })]);
       for (const feature of features.toReversed()) {
         await feature.stop?.();
       }
@@ -80,6 +95,8 @@ export function createServer({
       const closeTimer = setTimeout(() => httpServer.closeAllConnections(), CLOSE_TIMEOUT_MS);
       await closePromise;
       clearTimeout(closeTimer);
+      await drainPromise;
+      await messageBus.close();
       await pool.end();
     },
   };

@@ -11,7 +11,14 @@ types.setTypeParser(DATE, (text) => text);
 
 /** Returns the options for a `pg.Pool` or a dedicated `pg.Client`. */
 export function getConnectionOptions({ databaseUrl }) {
-  return { connectionString: databaseUrl, connectionTimeoutMillis: 10_000, types };
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // Without probes, a query whose server has vanished would hold its connection forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 5000,
+    types,
+  };
 }
 
 export function createPool(config, logger) {

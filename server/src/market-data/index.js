@@ -1,13 +1,21 @@
 import { MARK_PRICES_SUBJECT } from '../engine/subjects.js';
+import { RESYNC_SUBJECT } from '../messaging/resync.js';
 import { createMarketDataHandlers } from './marketDataRoutes.js';
 import { createMarketDataService } from './marketDataService.js';
 import { startMarketDataPublisher } from './publisher.js';
 import { TICKER_UPDATE_SUBJECT } from './subjects.js';
 
 export function createMarketDataFeature(context) {
-  const { messageBus, services } = context;
+  const { logger, messageBus, services } = context;
   const service = createMarketDataService(context);
   let stopFunctions = [];
+
+  function handleResync() {
+    services.markets
+      .waitForReload()
+      .then(() => service.reloadMarketData())
+      .catch((err) => logger.warn({ err }, 'Market data reload failed'));
+  }
 
   return {
     service,
@@ -18,6 +26,7 @@ export function createMarketDataFeature(context) {
         messageBus.subscribe(MARK_PRICES_SUBJECT, (markPrices) =>
           service.applyTickerUpdate({ markPrices }),
         ),
+        messageBus.subscribe(RESYNC_SUBJECT, handleResync),
         await services.engine.registerLeaderTask(() => startMarketDataPublisher(context)),
       ];
       await service.reloadMarketData();

@@ -1,5 +1,6 @@
 import { MARKET_STATUS_SUBJECT } from '../engine/subjects.js';
 import { startPeriodicTask } from '../jobs/startPeriodicTask.js';
+import { RESYNC_SUBJECT } from '../messaging/resync.js';
 import { createAssetService } from './assetService.js';
 import { createMarketHandlers } from './marketRoutes.js';
 import { createMarketService, MARKETS_CHANGED_SUBJECT } from './marketService.js';
@@ -23,6 +24,7 @@ export function createMarketsFeature(context) {
       stopFunctions = [
         messageBus.subscribe(MARKETS_CHANGED_SUBJECT, handleMarketsChange),
         messageBus.subscribe(MARKET_STATUS_SUBJECT, handleMarketsChange),
+        messageBus.subscribe(RESYNC_SUBJECT, handleMarketsChange),
         startPeriodicTask(logger, RELOAD_INTERVAL_MS, service.reloadMarkets),
       ];
       await service.reloadMarkets();

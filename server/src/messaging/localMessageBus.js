@@ -31,5 +31,8 @@ export function createLocalMessageBus() {
       responders.set(subject, responder);
       return () => responders.delete(subject);
     },
+
+    /** Sends the buffered messages and releases the connection. This bus has neither. */
+    async close() {},
   };
 }

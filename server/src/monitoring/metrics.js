@@ -1,6 +1,13 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { listOpenAlerts } from '../alerts/alertRepository.js';
 import { countFailedJobs } from '../jobs/countFailedJobs.js';
+
+const READ_TIMEOUT_MS = 2000;
+
+/** NaN marks a value that could not be read, so a database outage does not fail the whole scrape. */
+const readValueOrNaN = (readValue) =>
+  Promise.race([readValue().catch(() => NaN), delay(READ_TIMEOUT_MS, NaN, { ref: false })]);
 
 export function createMetrics({ pool, services }) {
   const registry = new Registry();
@@ -11,13 +18,21 @@ export function createMetrics({ pool, services }) {
       name,
       help,
       registers: [registry],
-      // NaN marks a value that could not be read, so a database outage does not fail the whole scrape.
-      collect: async () => gauge.set(await readValue().catch(() => NaN)),
+      collect: async () => gauge.set(await readValueOrNaN(readValue)),
     });
   }
 
   registerGauge('daric_engine_leader', '1 if this process runs the engine', async () =>
     Number(services.engine.isLeader()),
+  );
+  registerGauge('daric_process_active', '0 if this process is a standby', async () =>
+    Number(services.cluster.isActive()),
+  );
+  registerGauge('daric_engine_queue_length', 'Commands waiting for the engine', async () =>
+    services.engine.getQueueLength(),
+  );
+  registerGauge('daric_open_sockets', 'Open WebSocket connections', async () =>
+    services.realtime.countSockets(),
   );
   registerGauge(
     'daric_open_alerts',

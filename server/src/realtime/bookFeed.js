@@ -53,6 +53,12 @@ export function createBookFeed({ logger, services }, topics) {
       }
     },
 
+    discardSnapshots() {
+      for (const watch of watchesBySymbol.values()) {
+        watch.lastFrame = null;
+      }
+    },
+
     unwatchAllBooks() {
       watchesBySymbol.forEach((watch) => watch.unwatch());
     },

@@ -2,9 +2,11 @@ import { SESSIONS_REVOKED_SUBJECT } from '../auth/sessionEvents.js';
 import { TRADES_SUBJECT } from '../engine/subjects.js';
 import { startPeriodicTask } from '../jobs/startPeriodicTask.js';
 import { HEARTBEAT_SUBJECT, TICKER_UPDATE_SUBJECT } from '../market-data/subjects.js';
+import { RESYNC_SUBJECT } from '../messaging/resync.js';
 import { USER_EVENTS_SUBJECT } from '../messaging/userEvents.js';
 import { createBookFeed } from './bookFeed.js';
 import { createChannelResolver, toTickerFrame } from './channels.js';
+import { CLOSE_CODES } from './protocol.js';
 import { createSocketServer } from './socketServer.js';
 import { getUserTopic, TopicRegistry } from './TopicRegistry.js';
 
@@ -46,6 +48,18 @@ export function createRealtimeFeature(context) {
     }
   }
 
+  // On reconnecting, a client has its session checked, gets new snapshots and reloads its own data.
+  function forceReconnects() {
+    bookFeed.discardSnapshots();
+    socketServer.closeConnections(CLOSE_CODES.tryAgainLater);
+  }
+
+  function closeStandbySockets() {
+    if (!services.cluster.isActive()) {
+      forceReconnects();
+    }
+  }
+
   return {
     service: {
       listWatchedSymbols: bookFeed.listWatchedSymbols,
@@ -62,6 +76,8 @@ export function createRealtimeFeature(context) {
         ),
         messageBus.subscribe(USER_EVENTS_SUBJECT, sendUserEvents),
         messageBus.subscribe(SESSIONS_REVOKED_SUBJECT, socketServer.closeRevokedSessions),
+        messageBus.subscribe(RESYNC_SUBJECT, forceReconnects),
+        startPeriodicTask(logger, MAINTENANCE_INTERVAL_MS, closeStandbySockets),
         startPeriodicTask(logger, MAINTENANCE_INTERVAL_MS, socketServer.closeExpiredSessions),
         startPeriodicTask(logger, MAINTENANCE_INTERVAL_MS, bookFeed.maintainWatches),
         startPeriodicTask(logger, CONNECTION_CHECK_INTERVAL_MS, socketServer.checkConnections),

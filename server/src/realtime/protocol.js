@@ -3,6 +3,7 @@ import { ApiError } from '../http/ApiError.js';
 // docs/api.md states these limits.
 export const SOCKET_LIMITS = {
   maxSocketCount: 20_000,
+  maxSocketCountPerAddress: 200,
   maxFrameBytes: 1024,
   maxSubscriptionCount: 50,
   maxMessagesPerWindow: 200,

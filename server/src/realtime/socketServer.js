@@ -1,11 +1,16 @@
 import { WebSocketServer } from 'ws';
+import { ApiError } from '../http/ApiError.js';
+import { createConcurrencyLimiter } from '../http/concurrencyLimiter.js';
 import { Connection } from './Connection.js';
 import { CLOSE_CODES, serializeFrame, SOCKET_LIMITS } from './protocol.js';
 
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 2000;
 
 /** Accepts sockets at /ws and tracks their sessions. */
-export function createSocketServer({ clock, logger, services }, { topics, resolveChannel }) {
+export function createSocketServer(
+  { config, clock, logger, services },
+  { topics, resolveChannel },
+) {
   const connectionContext = { clock, logger, topics, resolveChannel };
   const connections = new Set();
   const webSocketServer = new WebSocketServer({
@@ -14,20 +19,35 @@ export function createSocketServer({ clock, logger, services }, { topics, resolv
     maxPayload: SOCKET_LIMITS.maxFrameBytes,
     closeTimeout: CLOSE_HANDSHAKE_TIMEOUT_MS,
   });
+  const acquireSocketSlot = createConcurrencyLimiter(config, {
+    name: 'sockets',
+    maxCount: SOCKET_LIMITS.maxSocketCount,
+    maxCountPerAddress: SOCKET_LIMITS.maxSocketCountPerAddress,
+  });
 
   /** Resolves with `{ session }`, or with the `{ closeCode }` that refuses the socket. */
-  async function authenticateSocket(authorizationHeader) {
-    if (authorizationHeader === undefined) {
-      return { session: null };
-    }
+  async function admitSocket(request) {
+    const { authorization } = request.headers;
     try {
-      return { session: await services.auth.authenticate(authorizationHeader) };
+      services.cluster.assertActive();
+      request.socket.once('close', acquireSocketSlot(request));
+      return {
+        session:
+          authorization === undefined ? null : await services.auth.authenticate(authorization),
+      };
     } catch (error) {
-      if (error.status === 401) {
-        return { closeCode: CLOSE_CODES.invalidSession };
+      if (!(error instanceof ApiError)) {
+        logger.warn({ err: error }, 'Session lookup failed');
       }
-      logger.warn({ err: error }, 'Session lookup failed');
-      return { closeCode: CLOSE_CODES.tryAgainLater };
+      return {
+        closeCode: error.status === 401 ? CLOSE_CODES.invalidSession : CLOSE_CODES.tryAgainLater,
+      };
+    }
+  }
+
+  function closeConnections(closeCode) {
+    for (const connection of connections) {
+      connection.close(closeCode);
     }
   }
 
@@ -50,10 +70,7 @@ export function createSocketServer({ clock, logger, services }, { topics, resolv
       // The HTTP server has removed its error listener, and ws adds one only in handleUpgrade.
       tcpSocket.on('error', () => tcpSocket.destroy());
       const authorizationHeader = request.headers.authorization;
-      const { session, closeCode } =
-        connections.size < SOCKET_LIMITS.maxSocketCount
-          ? await authenticateSocket(authorizationHeader)
-          : { closeCode: CLOSE_CODES.tryAgainLater };
+      const { session, closeCode } = await admitSocket(request);
 
       webSocketServer.handleUpgrade(request, tcpSocket, head, (webSocket) => {
         const connection = new Connection(
@@ -69,6 +86,8 @@ export function createSocketServer({ clock, logger, services }, { topics, resolv
         webSocket.on('close', () => connections.delete(connection));
       });
     },
+
+    closeConnections,
 
     countSockets: () => connections.size,
 
@@ -107,9 +126,7 @@ export function createSocketServer({ clock, logger, services }, { topics, resolv
     },
 
     close() {
-      for (const connection of connections) {
-        connection.close(CLOSE_CODES.goingAway);
-      }
+      closeConnections(CLOSE_CODES.goingAway);
       return new Promise((resolve) => webSocketServer.close(resolve));
     },
   };

@@ -1,0 +1,5 @@
+import { createLocalMessageBus } from './localMessageBus.js';
+import { connectNatsMessageBus } from './natsMessageBus.js';
+
+export const createMessageBus = async (config, logger) =>
+  config.natsUrl ? connectNatsMessageBus(config, logger) : createLocalMessageBus();
