@@ -1,4 +1,3 @@
-import merge from 'lodash/merge';
 import auth from './auth.json';
 import chart from './chart.json';
 import common from './common.json';
@@ -13,9 +12,7 @@ import trade from './trade.json';
 import transfers from './transfers.json';
 import wallet from './wallet.json';
 
-// Merged deeply, because each area adds its own server error codes to `apiErrors`.
-export default merge(
-  {},
+export default [
   auth,
   chart,
   common,
@@ -29,4 +26,4 @@ export default merge(
   trade,
   transfers,
   wallet,
-);
+];
