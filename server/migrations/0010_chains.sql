@@ -21,6 +21,8 @@ CREATE TABLE outgoing_transactions (
   CHECK ((transfer_id IS NULL) <> (sweep_address IS NULL))
 );
 CREATE UNIQUE INDEX ON outgoing_transactions (transfer_id) WHERE status <> 'expired';
+-- Two equal withdrawals signed with one nonce would be one transaction, and would both look paid.
+CREATE UNIQUE INDEX ON outgoing_transactions (network, (versions -> 0 ->> 'txHash')) WHERE status <> 'expired';
 CREATE INDEX ON outgoing_transactions (transfer_id);
 CREATE INDEX ON outgoing_transactions (network, id) WHERE status = 'pending';
 CREATE INDEX ON outgoing_transactions (network, sweep_address) WHERE sweep_address IS NOT NULL;

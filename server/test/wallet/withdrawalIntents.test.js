@@ -60,6 +60,14 @@ function registerBiometricKey() {
   return trader.api.put('/auth/biometric-key').send({ pin: TEST_PIN, publicKey }).expect(200);
 }
 
+test('POST /addresses/parse returns the parts of a payment URI', async () => {
+  const { body } = await trader.api
+    .post('/addresses/parse')
+    .send({ asset: 'XRP', network: 'XRP', addressOrUri: `ripple:${XRP_ADDRESS}?dt=7` })
+    .expect(200);
+  expect(body).toEqual({ address: XRP_ADDRESS, memo: '7', amount: null });
+});
+
 describe('POST /withdrawal-intents', () => {
   test('e-mails a code with the amount, network and address', async () => {
     await createIntent(server, trader, WITHDRAWAL);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, IconCircle, Touchable } from '../../components';
+import { AppText, IconCircle } from '../../components';
+import { AmountRow } from '../../components/AmountRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ROUTES } from '../../navigation/routeNames';
-import { GUTTER, HEIGHTS, TONES } from '../../theme';
+import { TONES } from '../../theme';
 import { describeProgress, getSignedAmount, getStatusBadge } from './transferStatus';
 import { TRANSFER_TYPES } from './transferTypes';
 
@@ -16,43 +16,23 @@ export const TransferRow = memo(function TransferRow({ transfer }) {
   const { id, type, asset, status, createdAt } = transfer;
   const { tone } = getStatusBadge(t, transfer);
   return (
-    <Touchable
-      style={styles.row}
+    <AmountRow
+      leading={
+        <IconCircle
+          icon={TRANSFER_TYPES[type].icon}
+          tone={tone === 'accent' ? 'accent' : 'neutral'}
+        />
+      }
+      title={t(`transfers.type.${type}`)}
+      subtitle={formatDateTime(createdAt)}
+      amount={formatAmount(getSignedAmount(transfer), asset, { isSigned: true })}
+      amountColor={status === 'failed' ? 'textMuted' : 'text'}
+      amountDetail={
+        <AppText variant="caption" weight="medium" color={TONES[tone].foreground}>
+          {describeProgress(t, transfer)}
+        </AppText>
+      }
       onPress={() => navigation.navigate(ROUTES.transferDetail, { transferId: id })}
-    >
-      <IconCircle
-        icon={TRANSFER_TYPES[type].icon}
-        tone={tone === 'accent' ? 'accent' : 'neutral'}
-      />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText variant="label">{t(`transfers.type.${type}`)}</AppText>
-          <AppText variant="label" color={status === 'failed' ? 'textMuted' : 'text'} isNumeric>
-            {formatAmount(getSignedAmount(transfer), asset, { isSigned: true })}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          <AppText variant="caption" color="textMuted">
-            {formatDateTime(createdAt)}
-          </AppText>
-          <AppText variant="caption" weight="medium" color={TONES[tone].foreground}>
-            {describeProgress(t, transfer)}
-          </AppText>
-        </View>
-      </View>
-    </Touchable>
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: HEIGHTS.listRow,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 12,
-  },
-  lines: { flex: 1, gap: 3 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
 });

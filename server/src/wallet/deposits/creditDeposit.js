@@ -1,7 +1,6 @@
-import { openLedgerBatch } from '../../ledger/ledgerRepository.js';
 import { SYSTEM_ACCOUNT_IDS } from '../../ledger/systemAccounts.js';
 import { markTransferCompleted } from '../transferRepository.js';
-import { canReceiveDeposits } from './depositRepository.js';
+import { canReceiveDeposits, lockAccount } from './depositRepository.js';
 
 /**
  * Credits a locked, confirmed `deposit` to `accountId`. Returns the completed transfer, or null if
@@ -13,7 +12,7 @@ export async function creditDeposit(
   accountId,
 ) {
   // The account lock orders this check after a concurrent deletion request.
-  await openLedgerBatch(client, [accountId]);
+  await lockAccount(client, accountId);
   if (!(await canReceiveDeposits(client, accountId))) {
     return null;
   }

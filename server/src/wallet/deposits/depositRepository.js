@@ -50,6 +50,10 @@ export async function markDepositHeld(client, id) {
   ]);
 }
 
+export async function lockAccount(client, accountId) {
+  await client.query('SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [accountId]);
+}
+
 /** True for the operator, and for a user who has not requested deletion. */
 export async function canReceiveDeposits(db, accountId) {
   const { rowCount } = await db.query(

@@ -1,10 +1,7 @@
 import { ChainNodeError } from '../../chains/chainGateway.js';
 import { startPeriodicTask } from '../../jobs/startPeriodicTask.js';
 import { createNetworkPoller } from './createNetworkPoller.js';
-import { createSyncLock } from './createSyncLock.js';
 import { verifyGateway } from './verifyGateway.js';
-
-const LOCK_RETRY_INTERVAL_MS = 1000;
 
 // An unreachable node must not stop trading; its poller verifies it once it answers.
 async function verifyIfReachable(pool, gateway, networkCode) {
@@ -17,31 +14,35 @@ async function verifyIfReachable(pool, gateway, networkCode) {
   }
 }
 
-/** Starts polling every configured network. Resolves with an async function that stops it. */
+// Not a leader task: the engine would wait for a slow node each time it reconnects.
+function startPoller(context, networkCode) {
+  const { logger, chainGateways, services } = context;
+  const pollNetwork = createNetworkPoller(context, networkCode);
+  return startPeriodicTask(logger, chainGateways[networkCode].pollIntervalMs, async () => {
+    if (services.engine.isLeader()) {
+      await pollNetwork();
+    }
+  });
+}
+
+/**
+ * Polls every configured network while this process is the leader, so that two processes do not
+ * sign with one nonce. Paying and crediting exactly once rest on row locks, not on leadership.
+ * Resolves with an async function that stops it.
+ */
 export async function startChainSync(context) {
-  const { pool, logger, chainGateways } = context;
-  const gatewayEntries = Object.entries(chainGateways);
+  const { pool, chainGateways } = context;
   await Promise.all(
-    gatewayEntries.map(([networkCode, gateway]) => verifyIfReachable(pool, gateway, networkCode)),
+    Object.entries(chainGateways).map(([networkCode, gateway]) =>
+      verifyIfReachable(pool, gateway, networkCode),
+    ),
+  );
+  const stopFunctions = Object.keys(chainGateways).map((networkCode) =>
+    startPoller(context, networkCode),
   );
 
-  const lock = createSyncLock(context);
-  await lock.tryAcquire();
-  const stopFunctions = [startPeriodicTask(logger, LOCK_RETRY_INTERVAL_MS, lock.tryAcquire)];
-  for (const [networkCode, { pollIntervalMs }] of gatewayEntries) {
-    const pollNetwork = createNetworkPoller(context, networkCode);
-    stopFunctions.push(
-      startPeriodicTask(logger, pollIntervalMs, async () => {
-        if (lock.isHeld()) {
-          await pollNetwork();
-        }
-      }),
-    );
-  }
-
   return async function stopChainSync() {
-    await Promise.all(stopFunctions.map((stopTask) => stopTask()));
-    await lock.release();
-    await Promise.all(gatewayEntries.map(([, gateway]) => gateway.close?.()));
+    await Promise.all(stopFunctions.map((stopPoller) => stopPoller()));
+    await Promise.all(Object.values(chainGateways).map((gateway) => gateway.close?.()));
   };
 }

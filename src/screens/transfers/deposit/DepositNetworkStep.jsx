@@ -1,11 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ListRow, ScrollBody } from '../../../components';
-import { CoinIcon } from '../../../components/CoinIcon';
 import { useNetworkOptions } from '../useNetworkOptions';
-
-// Other networks have the symbol of their native asset as their code.
-const ICON_ASSETS_BY_NETWORK = { ERC20: 'ETH', BEP20: 'BNB', TRC20: 'TRX' };
 
 export function DepositNetworkStep({ asset, onSelect }) {
   const { t } = useTranslation();
@@ -22,13 +18,6 @@ export function DepositNetworkStep({ asset, onSelect }) {
         {options.map(({ value, ...rowProps }) => (
           <Card key={value} isOutlined style={styles.option}>
             <ListRow
-              leading={
-                <CoinIcon
-                  asset={ICON_ASSETS_BY_NETWORK[value] ?? value}
-                  size={34}
-                  style={rowProps.isDisabled && styles.disabledIcon}
-                />
-              }
               hasChevron={!rowProps.isDisabled}
               onPress={() => onSelect(value)}
               {...rowProps}
@@ -44,5 +33,4 @@ const styles = StyleSheet.create({
   introduction: { gap: 4 },
   options: { gap: 8 },
   option: { paddingVertical: 6 },
-  disabledIcon: { opacity: 0.4 },
 });

@@ -14,7 +14,6 @@ export function AddressField({ asset, form }) {
   const { clipboard, toast } = useServices();
   const fieldStyles = useFieldStyles();
   const [openSheet, setOpenSheet] = useState(null);
-  const [contentHeight, setContentHeight] = useState(0);
   const closeSheet = () => setOpenSheet(null);
   const { error, retry } = form.addressCheck;
 
@@ -38,7 +37,6 @@ export function AddressField({ asset, form }) {
         placeholder={t('transfers.withdraw.addressPlaceholder')}
         value={form.addressText}
         onChangeText={form.setAddressText}
-        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
         weight={form.addressText ? 'medium' : 'regular'}
         multiline
         submitBehavior="blurAndSubmit"
@@ -48,7 +46,7 @@ export function AddressField({ asset, form }) {
         autoCorrect={false}
         spellCheck={false}
         frameStyle={[styles.frame, error && fieldStyles.invalid]}
-        inputStyle={[styles.input, form.addressText !== '' && { minHeight: contentHeight }]}
+        inputStyle={styles.input}
         accessory={
           <View style={styles.actions}>
             <TextButton label={t('transfers.withdraw.paste')} onPress={pasteAddress} />

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Callout, ScrollBody, TextField } from '../../../components';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { MoneyActionButton } from '../../../components/MoneyActionButton';
 import { useBiometricSigner } from '../../../hooks/useBiometricSigner';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -12,7 +13,6 @@ import { PendingTransferCards } from '../PendingTransferCards';
 import { AddressField } from './AddressField';
 import { AmountField } from './AmountField';
 import { ConfirmationSheet } from './ConfirmationSheet';
-import { DiscardGuard } from './DiscardGuard';
 import { useWithdrawForm } from './useWithdrawForm';
 import { WithdrawalSummary } from './WithdrawalSummary';
 
@@ -111,7 +111,13 @@ export function WithdrawForm({ asset }) {
           {...review}
         />
       )}
-      <DiscardGuard hasChanges={form.isEdited && !transferId} />
+      <DiscardGuard
+        hasChanges={form.isEdited && !transferId}
+        title={t('transfers.discard.title')}
+        description={t('transfers.discard.description')}
+        confirmLabel={t('transfers.discard.confirm')}
+        cancelLabel={t('transfers.discard.keep')}
+      />
     </ScrollBody>
   );
 }

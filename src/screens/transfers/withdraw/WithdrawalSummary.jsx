@@ -23,7 +23,7 @@ export function WithdrawalSummary({ symbol, amount, fee, isCompact = false }) {
       )}
       <View style={styles.totalRow}>
         <AppText weight="semibold">{t('transfers.total')}</AppText>
-        <AppText variant="title" isNumeric>
+        <AppText variant="title" color={total ? 'text' : 'textMuted'} isNumeric>
           {formatAmount(total, symbol)}
         </AppText>
       </View>

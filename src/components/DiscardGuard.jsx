@@ -1,11 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components';
+import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the screen closes while `hasChanges` is true. */
-export function DiscardGuard({ hasChanges }) {
-  const { t } = useTranslation();
+/** Asks before the screen closes while `hasChanges` is true. The other props are ConfirmSheet's texts. */
+export function DiscardGuard({ hasChanges, ...sheetProps }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -18,13 +16,10 @@ export function DiscardGuard({ hasChanges }) {
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
-      title={t('transfers.discard.title')}
-      description={t('transfers.discard.description')}
-      confirmLabel={t('transfers.discard.confirm')}
-      cancelLabel={t('transfers.discard.keep')}
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
+      {...sheetProps}
     />
   );
 }
