@@ -1,14 +1,9 @@
 import { countDecimalPlaces, Decimal, roundDown, roundHalfUp } from '@daric/trading-rules/decimal';
+import findLastKey from 'lodash/findLastKey';
 
 export const UNKNOWN_VALUE = '–';
 
 const MINUS_SIGN = '−';
-const COMPACT_UNITS = [
-  { threshold: '1e12', suffix: 'T' },
-  { threshold: '1e9', suffix: 'B' },
-  { threshold: '1e6', suffix: 'M' },
-  { threshold: '1e3', suffix: 'K' },
-];
 
 /** Wraps a formatter so that null, undefined and '' give a dash. */
 export const allowUnknownValue =
@@ -22,8 +17,14 @@ export function getSignColor(value) {
   return { 1: 'buy', 0: 'textMuted', [-1]: 'sell' }[sign];
 }
 
-/** Creates formatters that work on decimal strings, so no digit passes through a float. */
-export function createNumberFormatters({ decimalSeparator, groupingSeparator }) {
+/**
+ * Creates formatters that work on decimal strings, so no digit passes through a float.
+ * The second parameter is an entry of `FORMAT_CONVENTIONS`.
+ */
+export function createNumberFormatters(
+  { decimalSeparator, groupingSeparator },
+  { isPercentSignLeading, compactSuffixes },
+) {
   /** Shows every digit unless `maxDecimals` truncates it. `decimals` sets both bounds. */
   function formatNumber(
     value,
@@ -56,14 +57,18 @@ export function createNumberFormatters({ decimalSeparator, groupingSeparator }) 
 
   const formatAmount = (value, asset, options) => `${formatQty(value, asset, options)} ${asset}`;
 
-  /** `value` is in percent: '2.14' gives "+2.14%". */
-  const formatPercent = (value, { decimals = 2, isSigned = true } = {}) =>
-    `${formatNumber(roundHalfUp(value, decimals), { decimals, isSigned })}%`;
+  /** `value` is in percent: '2.14' gives "+2.14%", or "+%2.14" if `isPercentSignLeading`. */
+  function formatPercent(value, { decimals = 2, isSigned = true } = {}) {
+    const text = formatNumber(roundHalfUp(value, decimals), { decimals, isSigned });
+    return isPercentSignLeading ? text.replace(/\d/, '%$&') : `${text}%`;
+  }
 
   function formatCompact(value) {
-    const unit = COMPACT_UNITS.find(({ threshold }) => Decimal(value).abs().gte(threshold));
-    return unit
-      ? formatNumber(Decimal(value).div(unit.threshold), { decimals: 1 }) + unit.suffix
+    const magnitude = Decimal(value).abs();
+    const exponent = findLastKey(compactSuffixes, (suffix, power) => magnitude.gte(`1e${power}`));
+    return exponent
+      ? formatNumber(Decimal(value).div(`1e${exponent}`), { decimals: 1 }) +
+          compactSuffixes[exponent]
       : formatNumber(value, { maxDecimals: 2 });
   }
 

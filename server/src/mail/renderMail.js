@@ -21,6 +21,12 @@ function formatUtcTime(time, language) {
   return `${new Date(time).toLocaleString(language, options)} UTC`;
 }
 
+/** Digits stay ungrouped, so that the only separator in an amount is the decimal one. */
+function formatDecimal(decimal, language) {
+  const parts = new Intl.NumberFormat(language).formatToParts(0.5);
+  return String(decimal).replace('.', parts.find(({ type }) => type === 'decimal').value);
+}
+
 const i18n = createInstance();
 await i18n.init({
   fallbackLng: 'en',
@@ -34,6 +40,7 @@ await i18n.init({
   interpolation: { escapeValue: false },
 });
 i18n.services.formatter.add('utc', formatUtcTime);
+i18n.services.formatter.add('decimal', formatDecimal);
 
 const renderLayout = ejs.compile(readFileSync(new URL('layout.ejs', import.meta.url), 'utf8'));
 

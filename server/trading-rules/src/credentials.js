@@ -10,8 +10,12 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN =
   /^[\w.!#$%&'*+/=?^`{|}~-]+@([a-z0-9\u00c0-\ud7ff-]+\.)+[a-z0-9\u00c0-\ud7ff-]{2,}$/;
 
-/** NFKC turns the full-width characters of East Asian keyboards into ASCII. */
-export const normalizeEmail = (text) => text.normalize('NFKC').trim().toLowerCase();
+/**
+ * NFKC turns the full-width characters of East Asian keyboards into ASCII. Turkish casing turns
+ * i into İ and I into ı, and `toLowerCase` reverses neither.
+ */
+export const normalizeEmail = (text) =>
+  text.normalize('NFKC').trim().replace(/[İı]/g, 'i').toLowerCase();
 
 /** @param {string} email The result of `normalizeEmail`. */
 export const isValidEmail = (email) =>

@@ -1,22 +1,27 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
 import { MarkedSlider } from './MarkedSlider';
 
-const STOPS = [
-  { value: 0, label: '0' },
-  { value: 25, label: '25' },
-  { value: 50, label: '50' },
-  { value: 75, label: '75' },
-  { value: 100, label: '100%' },
-];
+const STOP_VALUES = [0, 25, 50, 75, 100];
+const PERCENT_FORMAT = { decimals: 0, isSigned: false };
 
 export const PercentSlider = memo(function PercentSlider({ label, percent, onChange }) {
+  const { formatPercent } = useFormatters();
+  const stops = useMemo(
+    () =>
+      STOP_VALUES.map((value) => ({
+        value,
+        label: value === 100 ? formatPercent(value, PERCENT_FORMAT) : String(value),
+      })),
+    [formatPercent],
+  );
   return (
     <MarkedSlider
       label={label}
-      stops={STOPS}
+      stops={stops}
       value={percent}
-      valueText={`${percent}%`}
+      valueText={formatPercent(percent, PERCENT_FORMAT)}
       onChange={onChange}
       style={styles.slider}
     />

@@ -2,22 +2,25 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field, TextField, useFieldStyles } from '../../../components';
+import { FORMAT_CONVENTIONS } from '../../../i18n/formatConventions';
 
 // Three named inputs, because "03/04" means a different date in different countries.
-const PARTS = [
-  { name: 'day', length: 2, autoComplete: 'birthdate-day' },
-  { name: 'month', length: 2, autoComplete: 'birthdate-month' },
-  { name: 'year', length: 4, autoComplete: 'birthdate-year' },
-];
+const PARTS = {
+  day: { length: 2, autoComplete: 'birthdate-day' },
+  month: { length: 2, autoComplete: 'birthdate-month' },
+  year: { length: 4, autoComplete: 'birthdate-year' },
+};
 
 /** @param {{ day: string, month: string, year: string }} props.value */
 export function DateOfBirthField({ value, hint, error, onChange }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { dateFieldOrder } = FORMAT_CONVENTIONS[i18n.language];
   const fieldStyles = useFieldStyles();
   const inputsRef = useRef([]);
 
   function changePart(index, text) {
-    const { name, length } = PARTS[index];
+    const name = dateFieldOrder[index];
+    const { length } = PARTS[name];
     const digits = text.normalize('NFKC').replace(/\D/g, '').slice(0, length);
     onChange({ ...value, [name]: digits });
     if (digits.length === length) {
@@ -28,7 +31,7 @@ export function DateOfBirthField({ value, hint, error, onChange }) {
   return (
     <Field label={t('profile.verification.form.dateOfBirth')} hint={hint} error={error}>
       <View style={styles.parts}>
-        {PARTS.map(({ name, autoComplete }, index) => (
+        {dateFieldOrder.map((name, index) => (
           <TextField
             key={name}
             ref={(input) => {
@@ -38,7 +41,7 @@ export function DateOfBirthField({ value, hint, error, onChange }) {
             value={value[name]}
             onChangeText={(text) => changePart(index, text)}
             inputMode="numeric"
-            autoComplete={autoComplete}
+            autoComplete={PARTS[name].autoComplete}
             style={styles.part}
             frameStyle={Boolean(error) && fieldStyles.invalid}
           />

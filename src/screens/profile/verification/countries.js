@@ -3,9 +3,13 @@ import es from 'i18n-iso-countries/langs/es.json';
 import pt from 'i18n-iso-countries/langs/pt.json';
 import tr from 'i18n-iso-countries/langs/tr.json';
 import zh from 'i18n-iso-countries/langs/zh.json';
+import brazilianCountryNames from '../../../i18n/brazilianCountryNames.json';
+
+// The library's Portuguese is European, and it swaps the names of CD and CG.
+const ptBR = { countries: { ...pt.countries, ...brazilianCountryNames } };
 
 // Hermes has no Intl.DisplayNames. An entry of `countries` is a name, or a name and its aliases.
-const LOCALES_BY_LANGUAGE = { en, es, 'pt-BR': pt, tr, 'zh-Hans': zh };
+const LOCALES_BY_LANGUAGE = { en, es, 'pt-BR': ptBR, tr, 'zh-Hans': zh };
 
 /** Lists `{ code, name, searchTexts }`, sorted by the name in `language`. */
 export function listCountries(language) {
