@@ -45,5 +45,10 @@ export function createSessionCache({ clock, loadSession, maxSize, ttlMs }) {
       invalidationCount += 1;
       keysByUserId.get(userId)?.forEach((key) => entries.delete(key));
     },
+
+    invalidateAll() {
+      invalidationCount += 1;
+      entries.clear();
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '../http/ApiError.js';
+import { RESYNC_SUBJECT } from '../messaging/resync.js';
 import { createSessionCache } from './sessionCache.js';
 import { SESSIONS_INVALIDATED_SUBJECT, SESSIONS_REVOKED_SUBJECT } from './sessionEvents.js';
 import {
@@ -47,10 +48,15 @@ export function createSessionService({ pool, clock, messageBus }) {
     publishRevokedSessions,
 
     /** Returns a function that unsubscribes. */
-    subscribeToInvalidations: () =>
-      messageBus.subscribe(SESSIONS_INVALIDATED_SUBJECT, ({ userId }) =>
-        cache.invalidateUser(userId),
-      ),
+    subscribeToInvalidations() {
+      const unsubscribeFunctions = [
+        messageBus.subscribe(SESSIONS_INVALIDATED_SUBJECT, ({ userId }) =>
+          cache.invalidateUser(userId),
+        ),
+        messageBus.subscribe(RESYNC_SUBJECT, cache.invalidateAll),
+      ];
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
 
     /** Returns the new session's token. */
     async createSession(db, userId, device) {

@@ -52,3 +52,11 @@ test("invalidateUser drops every one of the user's sessions", async () => {
   await loadBothSessions();
   expect(loadSession).toHaveBeenCalledTimes(4);
 });
+
+test('invalidateAll drops the sessions of every user', async () => {
+  const loadBothSessions = () => Promise.all([cache.getSession('a'), cache.getSession('b')]);
+  await loadBothSessions();
+  cache.invalidateAll();
+  await loadBothSessions();
+  expect(loadSession).toHaveBeenCalledTimes(4);
+});
