@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import http from 'node:http';
-import https from 'node:https';
 import { loadChainConfig } from './chains/chainConfig.js';
 import { createChainGateways } from './chains/createChainGateways.js';
 import { systemClock } from './clock.js';
@@ -13,21 +10,6 @@ import { loadProductionConfig } from './productionConfig.js';
 import { createServer } from './server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
-
-// An idle connection outlasts a proxy's usual 60 s, so the proxy never reuses one that is closing.
-const HTTP_OPTIONS = { keepAliveTimeout: 65_000, headersTimeout: 20_000, requestTimeout: 120_000 };
-
-function createHttpServer({ tlsCertFile, tlsKeyFile }) {
-  if (!tlsCertFile) {
-    return http.createServer(HTTP_OPTIONS);
-  }
-  try {
-    const credentials = { cert: readFileSync(tlsCertFile), key: readFileSync(tlsKeyFile) };
-    return https.createServer({ ...HTTP_OPTIONS, ...credentials });
-  } catch (cause) {
-    throw new Error(`TLS_CERT_FILE or TLS_KEY_FILE is unusable: ${cause.message}`, { cause });
-  }
-}
 
 function stopOnSignals(server, logger) {
   let isStopping = false;
@@ -54,7 +36,6 @@ function stopOnSignals(server, logger) {
 async function startServer() {
   const config = loadProductionConfig(process.env);
   const chainGateways = createChainGateways(loadChainConfig(process.env));
-  const httpServer = createHttpServer(config);
   const logger = createLogger(config);
   // Node's own report would print the members that the logger redacts.
   process.on('uncaughtException', (err) => {
@@ -66,7 +47,6 @@ async function startServer() {
   const server = createServer({
     config,
     logger,
-    httpServer,
     chainGateways,
     clock: systemClock,
     mailer: createSmtpMailer({

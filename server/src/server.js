@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createPool } from './db/pool.js';
 import { FEATURE_FACTORIES } from './features.js';
 import { createAdmissionControl } from './http/admissionControl.js';
-import { createApp } from './http/createApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
+import { mountRoutes } from './http/mountRoutes.js';
 import { addTradingRateLimits } from './http/tradingRateLimit.js';
 import { startJobRunner } from './jobs/jobRunner.js';
 import { createLogger } from './logger.js';
@@ -24,9 +24,9 @@ export function createServer({
   chainGateways,
   messageBus,
   logger = createLogger(config),
-  httpServer = http.createServer(),
   extraFeatureFactories = {},
 }) {
+  const { app, httpServer } = createHttpServer(config);
   const pool = createPool(config, logger);
   const services = {};
   const context = {
@@ -50,14 +50,11 @@ export function createServer({
   );
   const mergeFeatureMaps = (key) => Object.assign({}, ...features.map((feature) => feature[key]));
   const admissionControl = createAdmissionControl(context);
-  const app = createApp({
+  mountRoutes(app, {
     ...context,
     admissionControl,
     handlers: addTradingRateLimits(config, mergeFeatureMaps('handlers')),
-    routers: [
-      admissionControl.admitRequest,
-      ...features.flatMap((feature) => feature.router ?? []),
-    ],
+    routers: features.flatMap((feature) => feature.router ?? []),
   });
   httpServer.maxConnections = MAX_CONNECTION_COUNT;
   httpServer.on('request', app);

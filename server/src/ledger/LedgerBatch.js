@@ -1,11 +1,11 @@
-import { Decimal, ZERO } from '@daric/trading-rules/decimal';
+import { isNegative, isZero, toDecimal } from '@daric/trading-rules/decimal';
 import { ApiError } from '../http/ApiError.js';
 import { groupBalanceRows } from './AccountBalances.js';
 import { hasBalanceRows } from './systemAccounts.js';
 
 function toNonNegativeDecimal(amount) {
-  const decimal = Decimal(amount);
-  if (decimal.lt(ZERO)) {
+  const decimal = toDecimal(amount);
+  if (isNegative(decimal)) {
     throw new RangeError(`amount=${decimal} is negative`);
   }
   return decimal;
@@ -96,7 +96,7 @@ export class LedgerBatch {
     toReferenceId = referenceId,
   }) {
     const credit = toNonNegativeDecimal(amount);
-    if (credit.gt(ZERO)) {
+    if (!isZero(credit)) {
       this.#addEntry(fromAccountId, asset, credit.neg(), type, referenceId);
       this.#addEntry(toAccountId, asset, credit, type, toReferenceId);
     }

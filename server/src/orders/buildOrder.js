@@ -1,8 +1,8 @@
-import { Decimal, getMin, ZERO } from '@daric/trading-rules/decimal';
+import { getMin, toDecimal, ZERO } from '@daric/trading-rules/decimal';
 import { getLockPrice, getOppositeSide, getTriggerDirection } from '@daric/trading-rules/orders';
 import { getBestPrice } from '../engine/matching/offers.js';
 
-export const toOptionalDecimal = (value) => (value ? Decimal(value) : null);
+export const toOptionalDecimal = (value) => (value ? toDecimal(value) : null);
 
 /** Returns the best price that `order` could match now, or null. */
 export const getBestOppositePrice = ({ market, side }) =>

@@ -1,4 +1,4 @@
-import { ZERO } from '@daric/trading-rules/decimal';
+import { isNegative, isZero, ZERO } from '@daric/trading-rules/decimal';
 import { calculateOpeningCost } from '@daric/trading-rules/margin';
 import { calculateAveragePrice, calculateNotional } from '@daric/trading-rules/notional';
 import { fillTable } from './fillRepository.js';
@@ -8,7 +8,8 @@ const OPEN_STATUSES = new Set(['pending', 'open', 'partially_filled']);
 
 export const isOrderOpen = ({ status }) => OPEN_STATUSES.has(status);
 
-export const getRemainingQty = ({ qty, filledQty }) => qty.minus(filledQty);
+export const getRemainingQty = ({ qty, filledQty }) =>
+  isZero(filledQty) ? qty : qty.minus(filledQty);
 
 /** Returns the amount of `lockedAsset` that the unfilled part of `order` needs. */
 export function calculateRequiredLock(order) {
@@ -31,10 +32,10 @@ export function calculateRequiredLock(order) {
 /** Locks or unlocks the difference to `amount`. Throws `insufficient_balance` before any change. */
 export function setOrderLock({ ledger }, order, amount) {
   const difference = amount.minus(order.lockedAmount);
-  if (difference.gt(ZERO)) {
-    ledger.lockBalance(order.userId, order.lockedAsset, difference);
-  } else if (difference.lt(ZERO)) {
+  if (isNegative(difference)) {
     ledger.unlockBalance(order.userId, order.lockedAsset, difference.neg());
+  } else if (!isZero(difference)) {
+    ledger.lockBalance(order.userId, order.lockedAsset, difference);
   }
   order.lockedAmount = amount;
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import express from 'express';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
-import { createApp } from '../../src/http/createApp.js';
+import { mountRoutes } from '../../src/http/mountRoutes.js';
 import { createLogger } from '../../src/logger.js';
 
 const ORDER = {
@@ -15,8 +16,9 @@ const ORDER = {
 const admitAll = (request, response, next) => next();
 
 function createApi(handlers = {}, { validateResponses = false } = {}) {
-  const app = createApp({
-    config: { trustedProxyCount: 0, validateResponses },
+  const app = express();
+  mountRoutes(app, {
+    config: { validateResponses },
     logger: createLogger({ logLevel: 'silent' }),
     services: { auth: { authenticate: async () => ({}) } },
     admissionControl: { admitRequest: admitAll, admitUpload: admitAll },

@@ -14,6 +14,7 @@ export async function startDatabaseProxy(databaseUrl) {
       socket.on('error', () => socket.destroy());
     }
     clientSocket.on('close', () => databaseSocket.end());
+    databaseSocket.on('close', () => clientSocket.end());
     databaseSocket.pipe(clientSocket);
 
     clientSocket.on('data', (chunk) => {

@@ -12,20 +12,36 @@ Decimal.RM = Decimal.roundDown;
 
 export const ZERO = Decimal(0);
 
+/** Like `Decimal(value)`, but does not copy a Decimal, which is immutable. */
+export const toDecimal = (value) => (value?.constructor === Decimal ? value : new Decimal(value));
+
+// big.js documents `c` as the significant digits, `e` as the exponent and `s` as the sign.
+export const isZero = (decimal) => decimal.c[0] === 0;
+
+export const isNegative = (decimal) => decimal.s === -1 && !isZero(decimal);
+
+const isPowerOfTen = (decimal) => decimal.c.length === 1 && decimal.c[0] === 1;
+
 /** Rounds toward zero to `decimalPlaces`. */
 export const roundDown = (value, decimalPlaces) =>
-  Decimal(value).round(decimalPlaces, Decimal.roundDown);
+  toDecimal(value).round(decimalPlaces, Decimal.roundDown);
 
 /** Rounds away from zero to `decimalPlaces`. */
 export const roundUp = (value, decimalPlaces) =>
-  Decimal(value).round(decimalPlaces, Decimal.roundUp);
+  toDecimal(value).round(decimalPlaces, Decimal.roundUp);
 
 export const roundHalfUp = (value, decimalPlaces) =>
-  Decimal(value).round(decimalPlaces, Decimal.roundHalfUp);
+  toDecimal(value).round(decimalPlaces, Decimal.roundHalfUp);
 
 /** Rounds a non-negative `value` down to a multiple of `increment`, such as a tick or a step. */
-export const roundDownToIncrement = (value, increment) =>
-  Decimal(value).minus(Decimal(value).mod(increment));
+export function roundDownToIncrement(value, increment) {
+  const decimal = toDecimal(value);
+  const divisor = toDecimal(increment);
+  // Most increments are powers of ten, which need no long division.
+  return isPowerOfTen(divisor)
+    ? roundDown(decimal, -divisor.e)
+    : decimal.minus(decimal.mod(divisor));
+}
 
 /** Rounds a non-negative `value` up to a multiple of `increment`. */
 export function roundUpToIncrement(value, increment) {
@@ -33,9 +49,9 @@ export function roundUpToIncrement(value, increment) {
   return lowerMultiple.eq(value) ? lowerMultiple : lowerMultiple.plus(increment);
 }
 
-export const getMin = (first, second) => Decimal(Decimal(first).lte(second) ? first : second);
+export const getMin = (first, second) => toDecimal(toDecimal(first).lte(second) ? first : second);
 
-export const getMax = (first, second) => Decimal(Decimal(first).gte(second) ? first : second);
+export const getMax = (first, second) => toDecimal(toDecimal(first).gte(second) ? first : second);
 
 export const sumDecimals = (values) => values.reduce((sum, value) => sum.plus(value), ZERO);
 

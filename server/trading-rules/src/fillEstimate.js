@@ -1,4 +1,4 @@
-import { Decimal, getMin, ZERO } from './decimal.js';
+import { Decimal, getMin, isZero, toDecimal, ZERO } from './decimal.js';
 import { calculateAffordableQty, calculateAveragePrice, calculateNotional } from './notional.js';
 import { isPriceWithinLimit } from './orders.js';
 
@@ -17,13 +17,13 @@ export class FillSequence {
 
   constructor({ qty, quoteQty, stepSize }) {
     this.#isSizedInQuote = Boolean(quoteQty);
-    this.#remainingAmount = Decimal(quoteQty ?? qty);
+    this.#remainingAmount = toDecimal(quoteQty ?? qty);
     this.#stepSize = stepSize;
   }
 
   get isComplete() {
     if (!this.#isSizedInQuote || this.fills.length === 0) {
-      return this.#remainingAmount.eq(ZERO);
+      return isZero(this.#remainingAmount);
     }
     const stepCost = this.fills.at(-1).price.times(this.#stepSize);
     return this.#hasMetUnaffordableStep || this.#remainingAmount.lt(stepCost);
@@ -39,7 +39,7 @@ export class FillSequence {
       price,
       stepSize: this.#stepSize,
     });
-    this.#hasMetUnaffordableStep = affordableQty.eq(ZERO);
+    this.#hasMetUnaffordableStep = isZero(affordableQty);
     return getMin(offeredQty, affordableQty);
   }
 
@@ -76,10 +76,10 @@ export function estimateFill({ side, levels, qty, quoteQty, limitPrice, stepSize
       break;
     }
     const fillQty = sequence.sizeFill(price, levelQty);
-    if (fillQty.eq(ZERO)) {
+    if (isZero(fillQty)) {
       break;
     }
-    sequence.addFill(Decimal(price), fillQty);
+    sequence.addFill(toDecimal(price), fillQty);
   }
   sequence.absorbQuoteDust();
   return { ...summarizeFills(sequence.fills), isComplete: sequence.isComplete };

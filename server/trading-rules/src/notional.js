@@ -1,4 +1,4 @@
-import { Decimal, roundDown, roundDownToIncrement, roundHalfUp } from './decimal.js';
+import { roundDown, roundDownToIncrement, roundHalfUp, toDecimal } from './decimal.js';
 
 /** Every market is quoted, and every position margined, in this asset. */
 export const QUOTE_ASSET = 'USDT';
@@ -8,11 +8,11 @@ const AVERAGE_PRICE_PRECISION = 16;
 
 /** Returns price × qty, rounded down to the quote precision. */
 export const calculateNotional = (price, qty) =>
-  roundDown(Decimal(price).times(qty), QUOTE_PRECISION);
+  roundDown(toDecimal(price).times(qty), QUOTE_PRECISION);
 
 export const calculateAveragePrice = (notional, qty) =>
-  roundHalfUp(Decimal(notional).div(qty), AVERAGE_PRICE_PRECISION);
+  roundHalfUp(toDecimal(notional).div(qty), AVERAGE_PRICE_PRECISION);
 
 /** Returns the largest multiple of `stepSize` that `amount` pays for at `price`. */
 export const calculateAffordableQty = ({ amount, price, stepSize }) =>
-  roundDownToIncrement(Decimal(amount).div(price), stepSize);
+  roundDownToIncrement(toDecimal(amount).div(price), stepSize);

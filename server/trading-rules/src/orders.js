@@ -1,21 +1,30 @@
-import { Decimal, roundDown, roundDownToIncrement, roundUpToIncrement, ZERO } from './decimal.js';
+import {
+  Decimal,
+  roundDown,
+  roundDownToIncrement,
+  roundUpToIncrement,
+  toDecimal,
+  ZERO,
+} from './decimal.js';
 import { calculateNotional, QUOTE_PRECISION } from './notional.js';
 
 /** A market order fills at most this fraction past the best price. */
 export const PRICE_PROTECTION_RATE = Decimal('0.02');
 
+const BUY_PROTECTION_FACTOR = Decimal(1).plus(PRICE_PROTECTION_RATE);
+const SELL_PROTECTION_FACTOR = Decimal(1).minus(PRICE_PROTECTION_RATE);
+
 export const getOppositeSide = (side) => (side === 'buy' ? 'sell' : 'buy');
 
 /** Tests whether an order on `side` with `limitPrice` accepts a fill at `price`. */
 export const isPriceWithinLimit = (side, price, limitPrice) =>
-  side === 'buy' ? Decimal(price).lte(limitPrice) : Decimal(price).gte(limitPrice);
+  side === 'buy' ? toDecimal(price).lte(limitPrice) : toDecimal(price).gte(limitPrice);
 
 /** Returns the worst price of a market order, rounded to the tick toward `bestPrice`. */
 export function calculateProtectionPrice({ side, bestPrice, tickSize }) {
-  const distance = PRICE_PROTECTION_RATE.times(bestPrice);
   return side === 'buy'
-    ? roundDownToIncrement(Decimal(bestPrice).plus(distance), tickSize)
-    : roundUpToIncrement(Decimal(bestPrice).minus(distance), tickSize);
+    ? roundDownToIncrement(BUY_PROTECTION_FACTOR.times(bestPrice), tickSize)
+    : roundUpToIncrement(SELL_PROTECTION_FACTOR.times(bestPrice), tickSize);
 }
 
 /**
@@ -44,7 +53,7 @@ export function getTriggerDirection({ side, triggerPrice, currentPrice }) {
 }
 
 export const isPositiveMultiple = (value, increment) =>
-  ZERO.lt(value) && Decimal(value).mod(increment).eq(ZERO);
+  ZERO.lt(value) && roundDownToIncrement(value, increment).eq(value);
 
 const isValidQuoteQty = (quoteQty) =>
   ZERO.lt(quoteQty) && roundDown(quoteQty, QUOTE_PRECISION).eq(quoteQty);
@@ -69,7 +78,7 @@ export function findOrderViolation(
   }
   const expectedPrice = price ?? triggerPrice ?? bestPrice;
   const notional = quoteQty ?? (expectedPrice && calculateNotional(expectedPrice, qty));
-  if (!isClosing && notional && Decimal(notional).lt(market.minNotional)) {
+  if (!isClosing && notional && toDecimal(notional).lt(market.minNotional)) {
     return { code: 'below_min_notional', field };
   }
   return null;

@@ -1,4 +1,4 @@
-import { getMax, getMin, ZERO } from '@daric/trading-rules/decimal';
+import { getMax, getMin, isZero, ZERO } from '@daric/trading-rules/decimal';
 import { FillSequence } from '@daric/trading-rules/fillEstimate';
 import {
   calculateProtectionPrice,
@@ -102,7 +102,7 @@ export function planMatches(batch, order) {
         ? limits.limitTakerFill(offer.price, sequence.sizeFill(offer.price, makerLimit.qty))
         : { qty: ZERO, cancelReason: 'match_limit' };
     plan.cancelReason = takerLimit.cancelReason ?? null;
-    if (takerLimit.qty.eq(ZERO)) {
+    if (isZero(takerLimit.qty)) {
       break;
     }
     const match = { makerOrder: offer.order, fill: sequence.addFill(offer.price, takerLimit.qty) };

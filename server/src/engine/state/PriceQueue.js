@@ -9,6 +9,8 @@ export const compareDescending = (first, second) => second.cmp(first);
 /** Items sorted by price, and by insertion at an equal price. Updates are O(log n). */
 export class PriceQueue {
   #itemsByPrice;
+  /** The same sets by the price's text: a lookup here is cheaper than the tree's comparisons. */
+  #itemsByPriceText = new Map();
   #comparePrices;
 
   constructor(comparePrices) {
@@ -21,17 +23,21 @@ export class PriceQueue {
   }
 
   add(price, item) {
-    const items = this.#itemsByPrice.get(price);
-    if (items) {
-      items.add(item);
-    } else {
-      this.#itemsByPrice.set(price, new Set([item]));
+    const priceText = price.toString();
+    let items = this.#itemsByPriceText.get(priceText);
+    if (!items) {
+      items = new Set();
+      this.#itemsByPriceText.set(priceText, items);
+      this.#itemsByPrice.set(price, items);
     }
+    items.add(item);
   }
 
   delete(price, item) {
-    const items = this.#itemsByPrice.get(price);
+    const priceText = price.toString();
+    const items = this.#itemsByPriceText.get(priceText);
     if (items?.delete(item) && items.size === 0) {
+      this.#itemsByPriceText.delete(priceText);
       this.#itemsByPrice.delete(price);
     }
   }

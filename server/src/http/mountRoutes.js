@@ -1,4 +1,3 @@
-import express from 'express';
 import helmet from 'helmet';
 import { ApiError } from './ApiError.js';
 import { createApiRouter } from './apiRouter.js';
@@ -9,16 +8,16 @@ function throwNotFound({ method }) {
 }
 
 /**
+ * @param {import('express').Express} app
  * @param {Record<string, Function>} options.handlers Handlers by the `operationId` in openapi.yaml.
  * @param {import('express').Router[]} options.routers Routes outside openapi.yaml.
  */
-export function createApp({ config, logger, services, admissionControl, handlers, routers }) {
-  return express()
-    .disable('etag')
-    .disable('x-powered-by')
-    .set('trust proxy', config.trustedProxyCount)
-    .use(helmet(), admissionControl.admitRequest)
-    .use(createApiRouter({ config, services, admissionControl, handlers }))
-    .use(...routers, throwNotFound)
-    .use(createErrorHandler(logger));
+export function mountRoutes(
+  app,
+  { config, logger, services, admissionControl, handlers, routers },
+) {
+  app.use(helmet(), admissionControl.admitRequest);
+  app.use(createApiRouter({ config, services, admissionControl, handlers }));
+  app.use(...routers, throwNotFound);
+  app.use(createErrorHandler(logger));
 }
