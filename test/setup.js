@@ -1,3 +1,4 @@
+import './disableAnimations';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 

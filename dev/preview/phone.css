@@ -49,3 +49,6 @@ body,
   margin: 16px;
   padding: 8px;
 }
+textarea {
+  field-sizing: content;
+}

@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { startRuntime } from '../../src/startRuntime';
 import { signedIn } from '../../src/store/sessionSlice';
@@ -23,5 +24,7 @@ async function startPreviewRuntime() {
 }
 
 export function renderPhone(container) {
+  // Detaches inactive screens, which is the default only on a phone.
+  enableScreens();
   createRoot(container).render(<App runtimePromise={startPreviewRuntime()} />);
 }

@@ -5,13 +5,26 @@ import { selectToken, signedOut } from '../store/sessionSlice';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** React Native's fetch rejects with an AbortError for any abort reason, which would hide a timeout. */
+function restoreTimeoutErrors(fetchRequest, querySignal) {
+  return (request) =>
+    fetchRequest(request).catch((error) => {
+      if (request.signal.aborted && !querySignal.aborted) {
+        throw Object.assign(new Error(`No response within timeout=${REQUEST_TIMEOUT_MS} ms`), {
+          name: 'TimeoutError',
+        });
+      }
+      throw error;
+    });
+}
+
 /** Sends every API request, and handles the outcomes that are the same for all of them. */
 export async function sendApiRequest(request, queryApi, extraOptions) {
   const { dispatch, getState, extra } = queryApi;
   const token = selectToken(getState());
   const sendRequest = fetchBaseQuery({
     baseUrl: extra.config.apiUrl,
-    fetchFn: extra.services.transport.fetch,
+    fetchFn: restoreTimeoutErrors(extra.services.transport.fetch, queryApi.signal),
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });

@@ -6,7 +6,7 @@ import { ListRow } from './ListRow';
 
 /**
  * A sheet that picks one option and closes.
- * @param {{ value: unknown, label: string, description?: string, icon?: object, isDisabled?: boolean }[]} props.options
+ * @param {{ value: unknown, label: string, description?: string, icon?: object, leading?: object, isDisabled?: boolean }[]} props.options
  */
 export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }) {
   return (
@@ -18,6 +18,7 @@ export function OptionSheet({ options, value, onChange, onClose, ...sheetProps }
             role="radio"
             aria-checked={option.value === value}
             icon={option.icon}
+            leading={option.leading}
             label={option.label}
             description={option.description}
             isDisabled={option.isDisabled}

@@ -2,7 +2,7 @@
 export const ROUTES = {
   tabs: 'Tabs',
   welcome: 'Welcome',
-  signInCode: 'SignInCode', // { email }
+  signInCode: 'SignInCode', // { email, resendAtMs }
   securitySetup: 'SecuritySetup',
   pinLocked: 'PinLocked',
   deletionPending: 'DeletionPending',

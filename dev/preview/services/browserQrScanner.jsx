@@ -9,7 +9,7 @@ function CameraView({ style, onScan }) {
         className="camera-input"
         placeholder="QR code text"
         aria-label="QR code text"
-        onKeyDown={({ key, target }) => key === 'Enter' && onScan(target.value)}
+        onKeyUp={({ key, target }) => key === 'Enter' && onScan(target.value)}
       />
     </View>
   );
