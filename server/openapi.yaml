@@ -1161,6 +1161,13 @@ paths:
                   $ref: "#/components/schemas/Decimal"
                 triggerPrice:
                   $ref: "#/components/schemas/Decimal"
+                triggerDirection:
+                  description: The move that reaches a changed `triggerPrice`. Inferred if
+                    omitted.
+                  type: string
+                  enum:
+                    - rise
+                    - fall
       responses:
         "200":
           $ref: "#/components/responses/Order"

@@ -3,7 +3,10 @@ import addFormats from 'ajv-formats';
 import { ApiError } from './ApiError.js';
 
 // Parameters arrive as text and are converted to their declared types. A JSON body never is.
-const parameterAjv = addFormats(new Ajv({ coerceTypes: true, useDefaults: true }));
+// With `strictNumbers`, `1e999` would be converted to Infinity and then skip `maximum`.
+const parameterAjv = addFormats(
+  new Ajv({ coerceTypes: true, useDefaults: true, strictNumbers: false }),
+);
 const requestBodyAjv = addFormats(new Ajv({ useDefaults: true }));
 const responseAjv = addFormats(new Ajv());
 

@@ -1,6 +1,7 @@
 import { Decimal } from '@daric/trading-rules/decimal';
 import {
   findRejectionReason,
+  findRemainderCancelReason,
   isAwaitingTrigger,
   submitOrder,
 } from '../engine/matching/executeOrder.js';
@@ -38,11 +39,11 @@ function collectChanges(order, request) {
   return changes;
 }
 
-function buildAmendedOrder(order, changes) {
+function buildAmendedOrder(order, changes, triggerDirection) {
   const amendedOrder = { ...order, ...changes };
   amendedOrder.lockPrice = resolveLockPrice(amendedOrder);
   if (changes.triggerPrice) {
-    amendedOrder.triggerDirection = inferTriggerDirection(amendedOrder);
+    amendedOrder.triggerDirection = triggerDirection ?? inferTriggerDirection(amendedOrder);
   }
   if (changes.qty?.lte(order.filledQty)) {
     throw new ApiError(
@@ -65,7 +66,8 @@ function assertSubmittable(batch, amendedOrder) {
   }
   const plan = planMatches(batch, amendedOrder);
   const reason =
-    findRejectionReason(amendedOrder, plan) ?? (plan.matches.length > 0 ? null : plan.cancelReason);
+    findRejectionReason(amendedOrder, plan) ??
+    (plan.matches.length > 0 ? null : findRemainderCancelReason(amendedOrder, plan));
   if (reason) {
     throw new ApiError(
       422,
@@ -83,7 +85,7 @@ export const amendOrder = {
     const order = getOwnOpenOrder(batch.state, request.userId, request.orderId);
     const market = batch.state.getOpenMarket(order.symbol);
     const changes = collectChanges(order, request);
-    const amendedOrder = buildAmendedOrder(order, changes);
+    const amendedOrder = buildAmendedOrder(order, changes, request.triggerDirection);
     const keepsPriority =
       !changes.price && !changes.triggerPrice && amendedOrder.qty.lte(order.qty);
     if (!keepsPriority) {

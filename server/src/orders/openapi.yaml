@@ -111,6 +111,10 @@ paths:
                 qty: { $ref: '#/components/schemas/Decimal' }
                 quoteQty: { $ref: '#/components/schemas/Decimal' }
                 triggerPrice: { $ref: '#/components/schemas/Decimal' }
+                triggerDirection:
+                  description: The move that reaches a changed `triggerPrice`. Inferred if omitted.
+                  type: string
+                  enum: [rise, fall]
       responses:
         '200': { $ref: '#/components/responses/Order' }
         default: { $ref: '#/components/responses/Problem' }

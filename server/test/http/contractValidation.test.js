@@ -40,6 +40,7 @@ test('an omitted query parameter takes its default', async () => {
 
 test.each([
   ['/orders?limit=501', 'query/limit must be <= 500'],
+  ['/orders?limit=1e999', 'query/limit must be <= 500'],
   ['/orders?limit=', 'query/limit must be integer'],
   ['/orders?limit=1&limit=2', 'query/limit must be integer'],
   ['/orders?userId=1', 'query must NOT have additional properties: userId'],

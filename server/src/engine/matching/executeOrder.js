@@ -1,4 +1,4 @@
-import { ZERO } from '@daric/trading-rules/decimal';
+import { isZero } from '@daric/trading-rules/decimal';
 import { getOppositeSide } from '@daric/trading-rules/orders';
 import { endOrder, isOrderOpen, restOrder } from '../../orders/orderLifecycle.js';
 import { executeTrade } from './executeTrade.js';
@@ -25,16 +25,24 @@ export function executeMatches(batch, order, plan) {
   }
 }
 
+/** Returns why the part of `order` that `plan` leaves unfilled may not rest, or null. */
+export function findRemainderCancelReason({ type, timeInForce }, plan) {
+  if (plan.cancelReason) {
+    return plan.cancelReason;
+  }
+  if (type === 'market') {
+    return plan.hasReachedLimitPrice ? 'price_protection' : 'no_liquidity';
+  }
+  return timeInForce === 'ioc' ? 'immediate_or_cancel' : null;
+}
+
 function resolveRemainder(batch, order, plan) {
+  const cancelReason = findRemainderCancelReason(order, plan);
   if (plan.isComplete) {
     endOrder(batch, order, 'filled');
-  } else if (plan.cancelReason) {
-    endOrder(batch, order, 'cancelled', plan.cancelReason);
-  } else if (order.type === 'market') {
-    const status = order.filledQty.eq(ZERO) ? 'rejected' : 'cancelled';
-    endOrder(batch, order, status, plan.hasReachedLimitPrice ? 'price_protection' : 'no_liquidity');
-  } else if (order.timeInForce === 'ioc') {
-    endOrder(batch, order, 'cancelled', 'immediate_or_cancel');
+  } else if (cancelReason) {
+    const isRejected = order.type === 'market' && !plan.cancelReason && isZero(order.filledQty);
+    endOrder(batch, order, isRejected ? 'rejected' : 'cancelled', cancelReason);
   } else {
     restOrder(batch, order);
   }

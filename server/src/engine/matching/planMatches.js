@@ -23,20 +23,11 @@ export const createFillLimits = (batch, market, takerOrder) =>
   market.kind === 'futures' ? new FuturesFillLimits(batch, takerOrder) : SPOT_FILL_LIMITS;
 
 /** Returns the worst price that `order` accepts, or null for any price. */
-function getLimitPrice({
-  market,
-  kind,
-  origin,
-  side,
-  price,
-  protectionPrice,
-  lockPrice,
-  quoteQty,
-}) {
+function getLimitPrice(order, bestPrice) {
+  const { market, kind, origin, side, price, protectionPrice, lockPrice, quoteQty } = order;
   if (price || origin === 'liquidation') {
     return price;
   }
-  const bestPrice = getBestPrice(market, getOppositeSide(side));
   if (!bestPrice) {
     return null;
   }
@@ -78,17 +69,22 @@ export function planMatches(batch, order) {
   const limits = createFillLimits(batch, market, order);
   const qty = limits.getFillableQty(order);
   const sequence = new FillSequence({ qty, quoteQty, stepSize: market.stepSize });
-  const limitPrice = getLimitPrice(order);
+  const bestPrice = getBestPrice(market, getOppositeSide(side));
+  const limitPrice = getLimitPrice(order, bestPrice);
+  const isPastLimit = (price) =>
+    limitPrice !== null && !isPriceWithinLimit(side, price, limitPrice);
   const plan = {
     matches: [],
     cancellations: [],
     isComplete: false,
-    hasReachedLimitPrice: false,
+    hasReachedLimitPrice: bestPrice !== null && isPastLimit(bestPrice),
     cancelReason: null,
   };
 
-  for (const offer of iterateOffers(market, getOppositeSide(side))) {
-    if (limitPrice && !isPriceWithinLimit(side, offer.price, limitPrice)) {
+  // Most limit orders do not reach the best price, and need no iterator over the book.
+  const offers = plan.hasReachedLimitPrice ? [] : iterateOffers(market, getOppositeSide(side));
+  for (const offer of offers) {
+    if (isPastLimit(offer.price)) {
       plan.hasReachedLimitPrice = true;
       break;
     }
