@@ -8,6 +8,8 @@ export default defineConfig({
           name: 'default',
           include: ['test/**/*.test.js'],
           exclude: ['test/extended/**'],
+          // Each file has its own server and database, so files can share imported modules.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
