@@ -1,4 +1,5 @@
 import ReactNativeBiometrics from 'react-native-biometrics';
+import { assertBiometricSetUnchanged, recordBiometricSet } from './biometricSetMarker';
 
 const SENSOR_TYPES = { FaceID: 'faceId', TouchID: 'touchId', Biometrics: 'biometrics' };
 
@@ -11,12 +12,14 @@ export const biometrics = {
   },
   async createKey() {
     const { publicKey } = await client.createKeys();
+    await recordBiometricSet();
     return publicKey;
   },
   async deleteKey() {
     await client.deleteKeys();
   },
   async signPayload({ payload, promptMessage, cancelLabel }) {
+    await assertBiometricSetUnchanged();
     const { success, signature } = await client.createSignature({
       payload,
       promptMessage,

@@ -1,7 +1,9 @@
 import ReactNativeBiometrics from 'react-native-biometrics';
+import { hasGenericPassword } from 'react-native-keychain';
 import { biometrics } from './biometrics';
 
 jest.mock('react-native-biometrics');
+jest.mock('react-native-keychain', () => ({ hasGenericPassword: jest.fn() }));
 
 const { createSignature, isSensorAvailable } = ReactNativeBiometrics.prototype;
 
@@ -15,8 +17,17 @@ test.each([
 });
 
 test('signPayload resolves with null when the user cancels', async () => {
+  hasGenericPassword.mockResolvedValue(true);
   createSignature.mockResolvedValue({ success: false, error: 'User cancellation' });
   expect(
     await biometrics.signPayload({ payload: 'challenge', promptMessage: 'Unlock' }),
   ).toBeNull();
+});
+
+test('signPayload rejects on iOS after the enrolled biometrics changed', async () => {
+  hasGenericPassword.mockResolvedValue(false);
+  createSignature.mockResolvedValue({ success: true, signature: 'signature' });
+  await expect(biometrics.signPayload({ payload: 'challenge' })).rejects.toThrow(
+    'biometrics changed',
+  );
 });

@@ -21,6 +21,11 @@ const HAPTIC_METHODS = {
   error: 'notificationError',
 };
 
+const MAX_SHORT_TOAST_LENGTH = 40;
+
+const showToast = (text) =>
+  Toast.show(text, text.length > MAX_SHORT_TOAST_LENGTH ? Toast.LONG : Toast.SHORT);
+
 /** @returns {import('../deviceServices').DeviceServices} */
 export function createDeviceServices(config) {
   return {
@@ -40,7 +45,7 @@ export function createDeviceServices(config) {
       setText: (text) => Clipboard.setString(text),
     },
     share: { shareText: (text) => Share.share({ message: text }) },
-    toast: { showMessage: (text) => Toast.show(text, Toast.SHORT) },
+    toast: { showMessage: showToast },
     haptics: { trigger: (type) => HapticFeedback.trigger(HAPTIC_METHODS[type]) },
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
   };

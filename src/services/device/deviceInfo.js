@@ -1,4 +1,5 @@
 import JailMonkey from 'jail-monkey';
+import once from 'lodash/once';
 import upperFirst from 'lodash/upperFirst';
 import { Platform } from 'react-native';
 import { getBrand, getModel, getVersion } from 'react-native-device-info';
@@ -10,6 +11,7 @@ export const deviceInfo = {
     platform: Platform.OS,
   }),
   // trustFall() would also report a device that can mock its location.
-  isRooted: () => JailMonkey.isJailBroken(),
+  // On Android each check starts subprocesses and blocks the JavaScript thread.
+  isRooted: once(() => JailMonkey.isJailBroken()),
   getAppVersion: () => getVersion(),
 };

@@ -1,5 +1,5 @@
-import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
 
 // 'compatible' converts HEIC to JPEG, which the server can decode.
 const PICKER_OPTIONS = {
@@ -25,21 +25,14 @@ function toPickedImages({ errorCode, assets = [] }) {
   }));
 }
 
-/** Android's camera intent needs the CAMERA permission once the manifest declares it. */
-async function requestAndroidCameraPermission() {
-  const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
-  if (result !== PermissionsAndroid.RESULTS.GRANTED) {
-    throw createPickerError('permission');
-  }
-}
-
 export const imagePicker = {
   async pickImages({ limit }) {
     return toPickedImages(await launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: limit }));
   },
   async takePhoto({ camera }) {
-    if (Platform.OS === 'android') {
-      await requestAndroidCameraPermission();
+    // The picker does not ask. Without the permission Android fails and iOS shows a black camera.
+    if (!(await VisionCamera.requestCameraPermission())) {
+      throw createPickerError('permission');
     }
     return toPickedImages(await launchCamera({ ...PICKER_OPTIONS, cameraType: camera }));
   },

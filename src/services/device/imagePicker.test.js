@@ -1,13 +1,14 @@
-import { PermissionsAndroid, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { VisionCamera } from 'react-native-vision-camera';
 import { imagePicker } from './imagePicker';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
-
-afterEach(() => jest.restoreAllMocks());
+jest.mock('react-native-vision-camera', () => ({
+  VisionCamera: { requestCameraPermission: jest.fn() },
+}));
 
 test("pickImages returns a value for React Native's FormData", async () => {
   launchImageLibrary.mockResolvedValue({
@@ -22,9 +23,8 @@ test('pickImages returns no images when the user cancels', async () => {
   expect(await imagePicker.pickImages({ limit: 3 })).toEqual([]);
 });
 
-test('takePhoto rejects with code=permission when Android denies the camera', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+test('takePhoto rejects with code=permission when the camera is denied', async () => {
+  VisionCamera.requestCameraPermission.mockResolvedValue(false);
   await expect(imagePicker.takePhoto({ camera: 'front' })).rejects.toMatchObject({
     code: 'permission',
   });

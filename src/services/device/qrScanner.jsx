@@ -4,22 +4,11 @@ import {
   useCameraDevice,
   VisionCamera,
 } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { useQrOutput } from './useQrOutput';
 
-const BARCODE_FORMATS = ['qr-code'];
-
-// The library's own CodeScanner throws while the device list is still loading.
 function CameraView({ style, onScan, onError }) {
   const device = useCameraDevice('back');
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned([barcode]) {
-      if (barcode?.rawValue) {
-        onScan(barcode.rawValue);
-      }
-    },
-    onError,
-  });
+  const output = useQrOutput({ onScan, onError });
   return device ? (
     <Camera style={style} isActive device={device} outputs={[output]} onError={onError} />
   ) : null;

@@ -5,7 +5,6 @@ jest.mock('react-native-vision-camera', () => ({
   getDefaultCameraDevice: jest.fn(),
   VisionCamera: { requestCameraPermission: jest.fn() },
 }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
 
 test.each([
   { device: undefined, isPermitted: true, expectedAccess: 'unavailable' },
