@@ -1,33 +1,7 @@
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
-
-// The only host globals that app code may use; `no-undef` rejects window, document, crypto and URL.
-const REACT_NATIVE_GLOBALS = [
-  '__DEV__',
-  'AbortController',
-  'cancelAnimationFrame',
-  'clearInterval',
-  'clearTimeout',
-  'fetch',
-  'FormData',
-  'performance',
-  'requestAnimationFrame',
-  'setInterval',
-  'setTimeout',
-  'WebSocket',
-  'XMLHttpRequest',
-];
-
-const INTL_FEATURES_MISSING_IN_HERMES = [
-  'DisplayNames',
-  'DurationFormat',
-  'ListFormat',
-  'Locale',
-  'PluralRules',
-  'RelativeTimeFormat',
-  'Segmenter',
-];
+import { hermesConfig } from './scripts/hermesEslintConfig.mjs';
 
 const NATIVE_LIBRARIES = [
   '@react-native-async-storage/*',
@@ -54,7 +28,16 @@ const DEV_IMPORT_PATTERN = {
 const TEST_FILES = ['**/*.test.{js,jsx}', '**/*.perf-test.jsx', 'test/**'];
 
 export default [
-  { ignores: ['server/', 'android/', 'ios/', 'src/api/generated/', 'test-results/'] },
+  {
+    ignores: [
+      'server/*',
+      '!server/trading-rules',
+      'android/',
+      'ios/',
+      'src/api/generated/',
+      'test-results/',
+    ],
+  },
   js.configs.recommended,
   {
     files: ['**/*.{js,jsx,mjs}'],
@@ -71,29 +54,9 @@ export default [
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
-    files: ['index.js', 'src/**'],
+    files: ['index.js', 'src/**', 'server/trading-rules/src/**'],
     ignores: TEST_FILES,
-    languageOptions: {
-      globals: Object.fromEntries(REACT_NATIVE_GLOBALS.map((name) => [name, 'readonly'])),
-    },
-    rules: {
-      'no-restricted-globals': ['error', 'Atomics', 'FinalizationRegistry', 'SharedArrayBuffer'],
-      'no-restricted-properties': [
-        'error',
-        ...INTL_FEATURES_MISSING_IN_HERMES.map((property) => ({
-          object: 'Intl',
-          property,
-          message: 'Hermes does not implement it.',
-        })),
-        {
-          object: 'Intl',
-          property: 'NumberFormat',
-          message: 'It is incomplete in Hermes. Use useFormatters().',
-        },
-        { property: 'formatToParts', message: 'Hermes does not implement it on iOS.' },
-        { property: 'toSorted', message: 'Hermes does not implement it.' },
-      ],
-    },
+    ...hermesConfig,
   },
   {
     files: ['src/**'],
