@@ -8,6 +8,13 @@ import { AppTextInput } from './AppTextInput';
 import { ErrorText } from './ErrorText';
 import { useFieldStyles } from './Field';
 
+/** A whole code that is pasted after typed digits replaces them. */
+function extractCode(text, previousCode) {
+  const digits = normalizeCode(text);
+  const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+  return (addedDigits.length >= CODE_LENGTH ? addedDigits : digits).slice(0, CODE_LENGTH);
+}
+
 /** Takes an e-mail code. One transparent input covers the boxes, so paste and autofill work. */
 export function CodeInput({ value, onChangeValue, onComplete, error, ...inputProps }) {
   const { t } = useTranslation();
@@ -15,7 +22,7 @@ export function CodeInput({ value, onChangeValue, onComplete, error, ...inputPro
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text) {
-    const code = normalizeCode(text).slice(0, CODE_LENGTH);
+    const code = extractCode(text, value);
     onChangeValue(code);
     if (code.length === CODE_LENGTH && code !== value) {
       onComplete?.(code);

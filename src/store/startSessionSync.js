@@ -26,10 +26,9 @@ async function readStoredToken(services) {
   return null;
 }
 
-async function storeToken(services, token, previousToken) {
-  if (previousToken) {
-    await clearKeychain(services);
-  }
+async function storeToken(services, token) {
+  // Also at sign-in: after a failed read at launch, the previous account's PIN verifier remains.
+  await clearKeychain(services).catch(services.crashReporter.captureError);
   if (token) {
     await services.secureStorage.setItem(KEYCHAIN_KEYS.sessionToken, token);
     await services.storage.setItem(INSTALL_MARKER_KEY, 'true');
@@ -61,7 +60,7 @@ export async function startSessionSync({ store, services }) {
   }
 
   function handleTokenChange(token, previousToken) {
-    storeToken(services, token, previousToken).catch(crashReporter.captureError);
+    storeToken(services, token).catch(crashReporter.captureError);
     if (previousToken) {
       store.dispatch(api.util.resetApiState());
       store.dispatch(preferencesChanged({ hasBiometricKey: false }));

@@ -5,7 +5,7 @@ import { api } from '../api';
 import { createStore } from './createStore';
 import { startSession } from './sessionActions';
 import { LOCK_DELAY_MS, selectIsLocked, selectToken, signedOut } from './sessionSlice';
-import { startSessionSync } from './startSessionSync';
+import { INSTALL_MARKER_KEY, startSessionSync } from './startSessionSync';
 
 const stopFunctions = [];
 const flushPromises = () => new Promise(setImmediate);
@@ -59,6 +59,13 @@ test('signing out empties the keychain and the API cache', async () => {
   await flushPromises();
   expect(services.secureStorage.items.size).toBe(0);
   expect(store.getState().api.queries).toEqual({});
+});
+
+test("signing in removes a previous account's PIN verifier", async () => {
+  const storage = createFakeStorage({ [INSTALL_MARKER_KEY]: 'true' });
+  const secureStorage = createFakeStorage({ pinVerifier: '{}' });
+  await launchAndSignIn(createFakeServices({ storage, secureStorage }));
+  expect([...secureStorage.items.keys()]).toEqual(['sessionToken']);
 });
 
 test('the crash reporter has the user id only while signed in', async () => {

@@ -14,6 +14,13 @@ export const CODE_ATTEMPT_LIMIT = {
   perAddress: 120,
 };
 
+// The hourly limit alone would give a persistent guesser a 16% chance in a year.
+export const DAILY_CODE_ATTEMPT_LIMIT = {
+  name: 'daily_code_attempt',
+  durationSeconds: 24 * HOUR_SECONDS,
+  perAccount: 50,
+};
+
 export const PIN_ATTEMPT_LIMIT = {
   name: 'pin_attempt',
   durationSeconds: HOUR_SECONDS,

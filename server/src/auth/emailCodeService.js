@@ -7,6 +7,7 @@ import {
 } from '@daric/trading-rules/credentials';
 import { ApiError } from '../http/ApiError.js';
 import { createKeyedHasher } from '../secrets.js';
+import { CODE_ATTEMPT_LIMIT, DAILY_CODE_ATTEMPT_LIMIT } from './authRateLimits.js';
 import {
   deleteEmailCode,
   deleteEmailCodesIssuedBefore,
@@ -25,7 +26,7 @@ const createInvalidCodeError = () =>
   );
 
 /** In each function, `key` binds a code to one purpose and subject, such as `withdrawal:<intent id>`. */
-export function createEmailCodeService({ config, pool, clock }) {
+export function createEmailCodeService({ config, pool, clock, services }) {
   const hashText = createKeyedHasher(config.secretKey, 'email-codes');
   const getHashes = (key, code) => ({
     keyHash: hashText(key),
@@ -52,6 +53,12 @@ export function createEmailCodeService({ config, pool, clock }) {
           retryAfterSeconds: Math.ceil((new Date(previousCode.issuedAt) - replaceableUntil) / 1000),
         },
       );
+    },
+
+    /** Counts an attempt at a code that is the only credential of its request, or throws 429. */
+    async consumeCodeAttempt({ account, address }) {
+      await services.rateLimits.consumeRateLimit(CODE_ATTEMPT_LIMIT, { account, address });
+      await services.rateLimits.consumeRateLimit(DAILY_CODE_ATTEMPT_LIMIT, { account });
     },
 
     /** Throws `invalid_code`. It commits a failure on its own connection: call it outside a transaction. */

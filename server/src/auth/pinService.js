@@ -3,7 +3,7 @@ import * as argon2 from '@node-rs/argon2';
 import { runTransaction } from '../db/queries.js';
 import { ApiError } from '../http/ApiError.js';
 import { createKeyedHasher } from '../secrets.js';
-import { CODE_ATTEMPT_LIMIT, CODE_REQUEST_LIMIT, PIN_ATTEMPT_LIMIT } from './authRateLimits.js';
+import { CODE_REQUEST_LIMIT, PIN_ATTEMPT_LIMIT } from './authRateLimits.js';
 import {
   findActiveHoldEnd,
   lockPin,
@@ -80,10 +80,7 @@ export function createPinService({ config, pool, clock, services }, { sessions, 
   }
 
   async function verifyPinResetCode({ session, code, address }) {
-    await services.rateLimits.consumeRateLimit(CODE_ATTEMPT_LIMIT, {
-      account: session.userId,
-      address,
-    });
+    await emailCodes.consumeCodeAttempt({ account: session.userId, address });
     await emailCodes.verifyEmailCode(getResetCodeKey(session), code);
   }
 

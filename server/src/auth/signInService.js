@@ -2,7 +2,7 @@ import { isValidEmail, normalizeEmail } from '@daric/trading-rules/credentials';
 import { findUserByEmail, insertUser } from '../accounts/userRepository.js';
 import { runTransaction } from '../db/queries.js';
 import { ApiError } from '../http/ApiError.js';
-import { CODE_ATTEMPT_LIMIT, CODE_REQUEST_LIMIT } from './authRateLimits.js';
+import { CODE_REQUEST_LIMIT } from './authRateLimits.js';
 
 const UNKNOWN_DEVICE_NAME = '–';
 
@@ -54,7 +54,7 @@ export function createSignInService({ pool, clock, services }, { sessions, email
     /** Creates the account on its first sign-in. */
     async signInWithCode({ email: emailText, code, device, language, address }) {
       const email = parseEmail(emailText);
-      await services.rateLimits.consumeRateLimit(CODE_ATTEMPT_LIMIT, { account: email, address });
+      await emailCodes.consumeCodeAttempt({ account: email, address });
       await emailCodes.verifyEmailCode(getCodeKey(email), code);
       const signIn = await runTransaction(pool, async (client) => {
         await emailCodes.consumeEmailCode(client, getCodeKey(email));

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import {
   CODE_ATTEMPT_LIMIT,
   CODE_REQUEST_LIMIT,
+  DAILY_CODE_ATTEMPT_LIMIT,
   PIN_ATTEMPT_LIMIT,
 } from '../../src/auth/authRateLimits.js';
 import { createRateLimitService } from '../../src/rate-limits/rateLimitService.js';
@@ -59,6 +60,20 @@ test('code attempts are limited per client address, whatever X-Forwarded-For say
       .post('/auth/verify')
       .set('X-Forwarded-For', `192.0.2.${index}`)
       .send({ email: createEmailAddress(), code: '000000' }),
+  );
+});
+
+test('code attempts are limited per account and day', async () => {
+  const email = createEmailAddress();
+  await Promise.all(
+    Array.from({ length: DAILY_CODE_ATTEMPT_LIMIT.perAccount }, () =>
+      server.services.rateLimits.consumeRateLimit(DAILY_CODE_ATTEMPT_LIMIT, { account: email }),
+    ),
+  );
+  await expectProblem(
+    server.api.post('/auth/verify').send({ email, code: '000000' }),
+    429,
+    'rate_limited',
   );
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Headset from 'lucide-react-native/icons/headset';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,11 @@ function AccountSection() {
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   return (
     <Section title={t('profile.sections.account')}>
+      <ListRow
+        icon={IdCard}
+        label={t('profile.verification.title')}
+        onPress={() => navigation.navigate(ROUTES.verification)}
+      />
       <ListRow
         icon={Headset}
         label={t('common.support')}

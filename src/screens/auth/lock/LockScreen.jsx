@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,14 +10,15 @@ import { PinStep } from '../pin/PinStep';
 import { ResetPinFlow } from '../pin/ResetPinFlow';
 import { useUnlock } from './useUnlock';
 
-/** Makes Android's Back leave the app. It would otherwise pop the screens behind the lock. */
-function useExitOnBack() {
+/** Takes over Android's Back, which would otherwise pop the screens behind the lock. */
+function useAndroidBack(onBack) {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
@@ -29,7 +30,7 @@ export function LockScreen() {
   const dispatch = useDispatch();
   const { signer, unlockWithPin, unlockWithBiometrics, error } = useUnlock();
   const [isResettingPin, setIsResettingPin] = useState(false);
-  useExitOnBack();
+  useAndroidBack(() => (isResettingPin ? setIsResettingPin(false) : BackHandler.exitApp()));
   useEffect(() => Keyboard.dismiss(), []);
 
   if (isResettingPin) {

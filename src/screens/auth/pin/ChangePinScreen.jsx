@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { getErrorMessage, useVerifyPinMutation } from '../../../api';
+import { getErrorCode, getErrorMessage, useVerifyPinMutation } from '../../../api';
 import { Screen, ScreenHeader } from '../../../components';
 import { ROUTES } from '../../../navigation/routeNames';
+import { useServices } from '../../../services/ServicesContext';
 import { setPin } from './pinActions';
 import { PinStep } from './PinStep';
 import { ReplacePinSteps } from './ReplacePinSteps';
@@ -12,6 +13,7 @@ import { ReplacePinSteps } from './ReplacePinSteps';
 export function ChangePinScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { toast } = useServices();
   const dispatch = useDispatch();
   const [verifyPin, { error }] = useVerifyPinMutation();
   const [currentPin, setCurrentPin] = useState(null);
@@ -23,14 +25,21 @@ export function ChangePinScreen() {
     }
   }
 
+  async function savePin(pin) {
+    const result = await dispatch(setPin({ pin, currentPin }));
+    // An earlier attempt succeeded but its reply was lost. Resending `currentPin` would lock the PIN.
+    if (getErrorCode(result.error) === 'invalid_pin') {
+      toast.showMessage(t('auth.pinChange.alreadyChanged'));
+      setCurrentPin(null);
+    }
+    return result;
+  }
+
   return (
     <Screen>
       <ScreenHeader title={t('auth.pinChange.header')} />
       {currentPin ? (
-        <ReplacePinSteps
-          onSave={(pin) => dispatch(setPin({ pin, currentPin }))}
-          onDone={() => navigation.goBack()}
-        />
+        <ReplacePinSteps onSave={savePin} onDone={() => navigation.goBack()} />
       ) : (
         <PinStep
           title={t('auth.pinChange.title')}

@@ -35,3 +35,8 @@ test('a change with an unknown outcome leaves the next unlock to the server', as
   await screen.findByRole('alert');
   expect(await checkPinOnDevice(services.secureStorage, CURRENT_PIN)).toBeNull();
 });
+
+test('a refused currentPin returns to the first step', async () => {
+  await changePin(createProblemResponse(422, 'invalid_pin', { remainingAttempts: 4 }));
+  expect(await screen.findByText('Enter your current PIN')).toBeVisible();
+});

@@ -1,11 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  ConfirmSheet,
   ErrorText,
   OnlineButton,
   Screen,
@@ -13,6 +12,7 @@ import {
   ScrollBody,
   TextField,
 } from '../../../components';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { useAccount } from '../../../hooks/useAccount';
 import { CountryField } from './CountryField';
 import { DateOfBirthField } from './DateOfBirthField';
@@ -25,30 +25,20 @@ function ExitGuard({ isDirty }) {
   const navigation = useNavigation();
   // Read from the account, so that a submission whose reply was lost also counts.
   const isSubmitted = ['pending', 'verified'].includes(useAccount().account?.kycStatus);
-  const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty && !isSubmitted, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
     if (isSubmitted) {
       navigation.goBack();
     }
   }, [isSubmitted, navigation]);
 
-  function discardForm() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
   return (
-    <ConfirmSheet
-      isOpen={blockedAction !== null}
-      isDestructive
+    <DiscardGuard
+      hasChanges={isDirty && !isSubmitted}
       title={t('profile.verification.discard.title')}
       description={t('profile.verification.discard.description')}
       confirmLabel={t('profile.verification.discard.confirm')}
       cancelLabel={t('profile.verification.discard.cancel')}
-      onConfirm={discardForm}
-      onClose={() => setBlockedAction(null)}
     />
   );
 }
