@@ -1,4 +1,4 @@
-import { Decimal, roundUp, roundUpToIncrement } from '@daric/trading-rules/decimal';
+import { Decimal, roundUp, roundUpToIncrement, sumDecimals } from '@daric/trading-rules/decimal';
 import { expect, getVisibleText, openTab, test } from './support/fixtures.js';
 import {
   dismissOrderResult,
@@ -32,7 +32,8 @@ test('acceptance check 3: a market buy for 50 USDT fills, net of the 0.10% fee',
   await dismissOrderResult(page, 'Order filled');
 
   const order = await getNewestItem(trader, '/orders');
-  const expectedFee = roundUp(Decimal(order.filledQty).times('0.001'), 8);
+  const { items: fills } = await trader.api.get('/fills');
+  const expectedFee = sumDecimals(fills.map(({ qty }) => roundUp(Decimal(qty).times('0.001'), 8)));
   const expectedBtc = Decimal(order.filledQty).minus(expectedFee).toString();
   expect(order.status).toBe('filled');
   expect(await getBalance(trader, 'USDT')).toMatchObject({ available: '50', locked: '0' });

@@ -1,12 +1,7 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, getVisibleText, openTab, test } from '../support/fixtures.js';
-import {
-  captureAtBothWidths,
-  getButton,
-  getInput,
-  getScaledPrice,
-  placeOrder,
-} from '../support/trading.js';
+import { getButton, getInput, getScaledPrice, placeOrder } from '../support/trading.js';
+import { sendDeposit } from '../support/transfers.js';
 
 const FUNDED_USER = { balances: { USDT: '9000', ETH: '2' } };
 
@@ -45,7 +40,7 @@ test('order lists', async ({ page, signInTrader }) => {
   await placeSampleOrders(trader);
   await captureScreen(page, 'notification-fill');
   await expect(getButton(page, 'Dismiss')).toBeHidden();
-  await captureAtBothWidths(page, 'orders-open');
+  await captureScreen(page, 'orders-open');
 
   await getButton(page, 'Edit').first().click();
   await getInput(page, /^Amount/).fill('0.03');
@@ -59,7 +54,7 @@ test('order lists', async ({ page, signInTrader }) => {
   await getButton(page, 'Cancel orders').click();
 
   await openSection(page, 'History');
-  await captureAtBothWidths(page, 'orders-history');
+  await captureScreen(page, 'orders-history');
   await openSection(page, 'Fills');
   await captureScreen(page, 'orders-fills');
   await getButton(page, /^BTC\/USDT/)
@@ -81,11 +76,20 @@ test('loading and error states', async ({ page, signInTrader }) => {
   await captureScreen(page, 'orders-error');
 });
 
+test('a deposit notification above a sheet', async ({ page, server, signInTrader }) => {
+  const trader = await signInTrader(FUNDED_USER);
+  await openTab(page, 'Trade');
+  await getButton(page, /^Order type/).click();
+  await sendDeposit(server, trader, { asset: 'USDT', network: 'TRC20', amount: '250' });
+  await expect(page.getByText('Deposit received')).toBeVisible();
+  await captureScreen(page, 'notification-deposit');
+});
+
 test('futures history', async ({ page, server, signInTrader }) => {
   const trader = await signInTrader(FUNDED_USER);
   const movePrice = (price) => server.api.post('/dev/prices', { symbol: 'ETH-USDT', price });
-  const [initialPrice, tp] = await Promise.all(
-    [1, 0.97].map((factor) => getScaledPrice(server.api, 'ETHUSDT', factor)),
+  const [initialPrice, tp, marginCallPrice, liquidationPrice] = await Promise.all(
+    [1, 0.97, 0.953, 0.94].map((factor) => getScaledPrice(server.api, 'ETHUSDT', factor)),
   );
   const order = { symbol: 'ETHUSDT', type: 'market', qty: '1', leverage: 20 };
   await placeOrder(trader, { ...order, side: 'sell', tp });
@@ -93,7 +97,10 @@ test('futures history', async ({ page, server, signInTrader }) => {
   await openTab(page, 'Orders');
   await openSection(page, 'Futures history');
 
-  await movePrice(await getScaledPrice(server.api, 'ETHUSDT', 0.95));
+  await movePrice(marginCallPrice);
+  await expect(page.getByText('Margin ratio above 80%')).toBeVisible();
+  await captureScreen(page, 'notification-margin-call');
+  await movePrice(liquidationPrice);
   await expect(page.getByText('ETHUSDT long liquidated')).toBeVisible();
   await captureScreen(page, 'notification-liquidation');
   await movePrice(initialPrice);
@@ -101,5 +108,5 @@ test('futures history', async ({ page, server, signInTrader }) => {
   await expect(getButton(page, 'Dismiss')).toBeHidden();
   await captureScreen(page, 'orders-position-detail');
   await getButton(page, 'Back').click();
-  await captureAtBothWidths(page, 'orders-futures-history');
+  await captureScreen(page, 'orders-futures-history');
 });

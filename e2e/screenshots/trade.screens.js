@@ -1,8 +1,8 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, getVisibleText, openTab, test } from '../support/fixtures.js';
+import { getMarketRow } from '../support/markets.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
 import {
-  captureAtBothWidths,
   dismissOrderResult,
   getButton,
   getInput,
@@ -17,7 +17,7 @@ test('spot order form', async ({ page, context, signInTrader }) => {
   await openTab(page, 'Trade');
   await getInput(page, 'Price (USDT)').fill(await getScaledPrice(trader.api, 'BTC-USDT', 0.98));
   await page.getByRole('slider').click();
-  await captureAtBothWidths(page, 'trade-limit');
+  await captureScreen(page, 'trade-limit');
 
   await getButton(page, 'Buy BTC').click();
   await captureScreen(page, 'trade-confirm-limit');
@@ -27,6 +27,10 @@ test('spot order form', async ({ page, context, signInTrader }) => {
   await getButton(page, 'Done').click();
   await page.getByRole('progressbar', { name: 'Filled' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'trade-open-orders');
+  await page.getByRole('tab', { name: 'Recent trades' }).click();
+  await expect(getVisibleText(page, 'Time', { exact: true })).toBeVisible();
+  await page.mouse.wheel(0, 400);
+  await captureScreen(page, 'trade-recent-trades');
 
   await getButton(page, /^Order type/).click();
   await captureScreen(page, 'trade-order-types');
@@ -34,10 +38,10 @@ test('spot order form', async ({ page, context, signInTrader }) => {
   await page.getByRole('radio', { name: 'Sell' }).click();
   await getInput(page, 'Trigger (USDT)').fill(await getScaledPrice(trader.api, 'BTC-USDT', 0.985));
   await getInput(page, 'Amount (BTC)').fill('0.00005');
-  await captureAtBothWidths(page, 'trade-below-minimum');
+  await captureScreen(page, 'trade-below-minimum');
   await getInput(page, 'Amount (BTC)').fill('0.02');
   await getButton(page, 'Sell BTC').click();
-  await captureAtBothWidths(page, 'trade-confirm-stop');
+  await captureScreen(page, 'trade-confirm-stop');
   await getButton(page, 'Confirm sell').click();
   await dismissOrderResult(page, 'Order placed');
 
@@ -66,9 +70,27 @@ test('market order results', async ({ page, signInTrader }) => {
   await getInput(page, 'Price (USDT)').fill(await getScaledPrice(trader.api, 'BTC-USDT', 0.9));
   await getInput(page, 'Total (USDT)').fill('100');
   await getButton(page, 'Buy BTC').click();
+  await captureScreen(page, 'trade-confirm-no-depth');
   await getButton(page, 'Confirm buy').click();
   await expect(page.getByText('Not filled')).toBeVisible();
   await captureScreen(page, 'trade-result-unfilled');
+});
+
+test('a 13-character price and an insufficient balance', async ({ page, signInTrader }) => {
+  await signInTrader(FUNDED_USER);
+  await page.getByPlaceholder('Search coins').fill('ELON');
+  await getMarketRow(page, 'ELON/USDT').click();
+  await getInput(page, 'Total (USDT)').fill('5000');
+  await expect(getButton(page, 'Deposit USDT')).toBeVisible();
+  await captureScreen(page, 'trade-insufficient-balance');
+});
+
+test('loading', async ({ page }) => {
+  // The request is never answered.
+  await page.route('**/api/markets', () => {});
+  await openAsVisitor(page);
+  await openTab(page, 'Trade');
+  await captureScreen(page, 'trade-loading');
 });
 
 test('trading as a visitor', async ({ page }) => {

@@ -30,9 +30,13 @@ export function OrderNotes({ market, pricing: { terms, isImmediate }, isPartial 
     terms.price &&
     terms.triggerPrice &&
     !isPriceWithinLimit(terms.side, terms.triggerPrice, terms.price);
+  const depthWarning =
+    isImmediate && terms.timeInForce !== 'fok'
+      ? t('trade.confirm.partialFill')
+      : t('trade.confirm.noFill');
   return (
     <View style={styles.notes}>
-      {isPartial && <Callout icon={TriangleAlert} message={t('trade.confirm.insufficientDepth')} />}
+      {isPartial && <Callout icon={TriangleAlert} message={depthWarning} />}
       {isTriggerOutsideLimit && (
         <Callout
           icon={TriangleAlert}

@@ -68,7 +68,10 @@ export function PlaceOrderSheet({
         title={title}
         titleAccessory={titleAccessory}
         footer={
-          <OnlineButton label={t('common.retry')} isBusy={isSubmitting} onPress={submitOrder} />
+          <>
+            <ErrorText message={error?.data?.code && getErrorMessage(t, error)} />
+            <OnlineButton label={t('common.retry')} isBusy={isSubmitting} onPress={submitOrder} />
+          </>
         }
       >
         <EmptyState

@@ -10,7 +10,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDecimalInput } from '../../hooks/useDecimalInput';
-import { HEIGHTS } from '../../theme';
+import { useFittingFontSize } from '../../hooks/useFittingFontSize';
+import { HEIGHTS, TEXT_VARIANTS } from '../../theme';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { ErrorText } from '../ErrorText';
@@ -62,6 +63,10 @@ export function StepperField({
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const { inputProps, error: inputError } = useDecimalInput({ value: value ?? '', onChangeValue });
+  const [fontSize, handleLayout] = useFittingFontSize(
+    inputProps.value.length,
+    TEXT_VARIANTS.body.fontSize,
+  );
   const errorMessage = inputError ?? error;
   const currentValue = Decimal(value || startValue || 0);
 
@@ -95,7 +100,7 @@ export function StepperField({
           label={t('trade.form.decrease', { label })}
           onPress={handleDecrease}
         />
-        <View style={styles.center}>
+        <View style={styles.center} onLayout={handleLayout}>
           <AppText
             aria-hidden
             variant="micro"
@@ -107,10 +112,9 @@ export function StepperField({
           </AppText>
           <AppTextInput
             aria-label={label}
-            variant="body"
             weight="semibold"
             placeholder={placeholder}
-            style={styles.input}
+            style={[styles.input, { fontSize }]}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             {...inputProps}

@@ -58,6 +58,7 @@ export function TradingLayout({
     <>
       <MarketHeader market={market} />
       <ScrollBody
+        isTab
         contentStyle={styles.content}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}

@@ -82,8 +82,9 @@ function isMakerOrder({ terms, isStop, isImmediate }) {
 }
 
 /**
- * Estimates the fills of an order of `qty` or `quoteQty`: from the book if it ends on arrival,
- * otherwise at its expected price. `isPartial` marks an order that the book cannot fill in full.
+ * Estimates the fills of an order of `qty` or `quoteQty`: from the book if it fills and ends on
+ * arrival, otherwise at its expected price. `isPartial` marks an order that cannot rest and that the
+ * book cannot fill in full.
  */
 export function estimateExecution({ market: { stepSize }, pricing, qty, quoteQty }) {
   const { terms, levels, expectedPrice } = pricing;
@@ -99,8 +100,8 @@ export function estimateExecution({ market: { stepSize }, pricing, qty, quoteQty
       limitPrice,
       stepSize,
     });
-    const hasRestingRemainder = !isComplete && terms.timeInForce === 'gtc';
-    if (fill.averagePrice && !hasRestingRemainder) {
+    const canEndPartlyFilled = terms.type === 'market' || terms.timeInForce === 'ioc';
+    if (fill.averagePrice && (isComplete || canEndPartlyFilled)) {
       return { ...fill, isMaker, isPartial: !isComplete };
     }
   }
@@ -112,6 +113,6 @@ export function estimateExecution({ market: { stepSize }, pricing, qty, quoteQty
     averagePrice: Decimal(expectedPrice),
     priceImpact: null,
     isMaker,
-    isPartial: false,
+    isPartial: !pricing.isStop && ['ioc', 'fok'].includes(terms.timeInForce),
   };
 }

@@ -4,6 +4,8 @@ import { api, isOutcomeUnknown, usePlaceOrderMutation } from '../../api';
 import { useServices } from '../../services/ServicesContext';
 import { hasEndedUnfilled } from '../../utils/orderClassification';
 
+const RATE_LIMITED_STATUS = 429;
+
 /** Tests whether an order sheet reports, or is about to report, this state of `order`. */
 export function selectIsReportedBySheet(state, order) {
   if (!order.clientOrderId) {
@@ -25,11 +27,16 @@ export function useOrderSubmission({ request, onPlaced }) {
     fixedCacheKey: clientOrderId,
   });
 
+  // A rate-limited retry does not reach the engine, so it does not resolve the earlier attempt.
+  const isUnresolved = (attemptError) =>
+    isOutcomeUnknown(attemptError) ||
+    (unconfirmedRequest !== null && attemptError.status === RATE_LIMITED_STATUS);
+
   async function submitOrder() {
     const body = unconfirmedRequest ?? { ...request, clientOrderId };
     const result = await placeOrder({ body });
     const isPlaced = Boolean(result.data) && !hasEndedUnfilled(result.data);
-    setUnconfirmedRequest(result.error && isOutcomeUnknown(result.error) ? body : null);
+    setUnconfirmedRequest(result.error && isUnresolved(result.error) ? body : null);
     haptics.trigger(isPlaced ? 'success' : 'error');
     if (isPlaced) {
       onPlaced?.();

@@ -12,10 +12,20 @@ import { RoundedField } from '../../components/order-form/RoundedField';
 import { SaveSheet } from '../../components/order-form/SaveSheet';
 import { useOrderDraft } from '../../components/order-form/useOrderDraft';
 import { useViolationMessage } from '../../components/order-form/useViolationMessage';
+import { useBalance } from '../../hooks/useBalance';
 import { useMarket } from '../../hooks/useCatalog';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 import { hasFills } from '../../utils/orderClassification';
 import { createAmendmentDraft, planOrderAmendment } from './planOrderAmendment';
+
+/** What the trader has for a larger order, besides what this one has locked. */
+function AvailableRow({ asset }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { available } = useBalance(asset);
+  return <DetailRow label={t('trade.form.available')} value={formatAmount(available, asset)} />;
+}
 
 export function EditOrderSheet({ order, onClose }) {
   const { t } = useTranslation();
@@ -72,6 +82,7 @@ export function EditOrderSheet({ order, onClose }) {
           <DetailRow label={t('orders.field.filled')} value={formatBaseAmount(order.filledQty)} />
         )}
         <DetailRow label={t('orders.field.total')} value={formatQuoteAmount(plan.total)} />
+        {!order.positionId && <AvailableRow asset={order.lockedAsset} />}
       </Card>
       <FieldGroup>
         <OrderNotes market={market} pricing={pricing} />

@@ -12,7 +12,9 @@ import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 export function SpotConfirmationSheet({ market, plan, onPlaced, onClose }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
-  const { formatBaseAmount, formatEstimate, formatRate } = useMarketFormatters(market.symbol);
+  const { formatBaseAmount, formatEstimate, formatOrderSize, formatRate } = useMarketFormatters(
+    market.symbol,
+  );
   const { request, estimate, pricing, paidAsset, receivedAsset } = plan;
   const formatReceivedAmount = request.side === 'buy' ? formatBaseAmount : formatEstimate;
   return (
@@ -31,6 +33,9 @@ export function SpotConfirmationSheet({ market, plan, onPlaced, onClose }) {
         amount={formatReceivedAmount(estimate.receivedAmount)}
       />
       <Card>
+        {estimate.execution.isPartial && (
+          <DetailRow label={t('orders.field.amount')} value={formatOrderSize(request)} />
+        )}
         <DetailRow
           label={t('trade.confirm.pay')}
           value={formatAmount(estimate.paidAmount, paidAsset)}

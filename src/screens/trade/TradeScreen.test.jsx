@@ -1,38 +1,19 @@
-import { act, screen } from '@testing-library/react-native';
-import { createProblemResponse } from '../../../dev/fakes/createFakeApi';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { advanceSlider, enterText, pressControl } from '../../../test/formActions';
 import { createMarket } from '../../../test/marketFixtures';
-import { createFilledOrder, createOrder, renderForTrader } from '../../../test/tradingFixtures';
+import {
+  AMOUNT,
+  confirmBuy,
+  PRICE,
+  renderTrade,
+  selectOrderOption,
+  SLIDER,
+  TOTAL,
+} from '../../../test/spotFormActions';
 import { PriceChart } from '../../components/charts/PriceChart';
 import { OrderBook } from '../../components/order-book/OrderBook';
-import { TradeScreen } from './TradeScreen';
-
-const PRICE = 'Price (USDT)';
-const AMOUNT = 'Amount (BTC)';
-const TOTAL = 'Total (USDT)';
-const SLIDER = 'Share of your available balance';
-
-async function renderTrade({ routes, ...options } = {}) {
-  const result = await renderForTrader(<TradeScreen />, {
-    routes: { 'POST /orders': createOrder(), ...routes },
-    ...options,
-  });
-  await screen.findByDisplayValue('64000');
-  return result;
-}
-
-/** Confirms the form's buy order and returns the body that was sent. */
-async function confirmBuy(fakeApi) {
-  await pressControl('Buy BTC');
-  await pressControl('Confirm buy');
-  await screen.findByRole('button', { name: 'Done' });
-  return fakeApi.listRequests('POST /orders')[0].body;
-}
-
-async function selectOrderOption(name) {
-  await pressControl(/^Order type/);
-  await pressControl(name, 'radio');
-}
 
 describe('order form', () => {
   it('sizes 100 USDT at 64000.5 to qty 0.00156 and total 99.84078 at 100%', async () => {
@@ -138,6 +119,27 @@ describe('order form', () => {
     expect(screen.getByRole('button', { name: 'Trading is paused' })).toBeDisabled();
   });
 
+  it('keeps the entered order across a visit to Convert', async () => {
+    await renderTrade();
+    await enterText(AMOUNT, '0.001');
+    await pressControl('Convert', 'tab');
+    await screen.findByRole('button', { name: 'Get quote' });
+    await pressControl('Spot', 'tab');
+
+    expect(await screen.findByLabelText(AMOUNT)).toHaveDisplayValue('0.001');
+  });
+
+  it('shrinks a price that is wider than its field', async () => {
+    await renderTrade();
+    await enterText(PRICE, '0.00000012345');
+    await fireEventAsync(screen.getByLabelText(PRICE), 'layout', {
+      nativeEvent: { layout: { width: 96 } },
+    });
+
+    const { fontSize } = StyleSheet.flatten(screen.getByLabelText(PRICE).props.style);
+    expect(fontSize).toBeLessThan(12);
+  });
+
   it('re-renders neither book nor chart while typing', async () => {
     // A memo component keeps its render function in `type`.
     const renderSpies = [jest.spyOn(OrderBook, 'type'), jest.spyOn(PriceChart, 'type')];
@@ -154,108 +156,29 @@ describe('order form', () => {
   });
 });
 
-describe('confirmation', () => {
-  it('sends a market buy in USDT with the protection price that it showed', async () => {
-    const { fakeApi, socket } = await renderTrade();
-    await selectOrderOption('Market');
-    await enterText(TOTAL, '50');
-    await pressControl('Buy BTC');
-    await act(async () =>
-      socket.sendFrame({
-        t: 'book',
-        symbol: 'BTC-USDT',
-        bids: [['69000', '1']],
-        asks: [['70000', '1']],
-      }),
-    );
-    await screen.findByText('69,000.0', { includeHiddenElements: true });
-
-    expect(screen.getByText('Nothing fills above 65,280.5 USDT.')).toBeOnTheScreen();
-    await pressControl('Confirm buy');
-    await screen.findByRole('button', { name: 'Done' });
-    expect(fakeApi.listRequests('POST /orders')[0].body).toEqual({
-      clientOrderId: expect.any(String),
-      symbol: 'BTC-USDT',
-      side: 'buy',
-      type: 'market',
-      quoteQty: '50',
-      protectionPrice: '65280.5',
-    });
+describe('with the keyboard open', () => {
+  const mockKeyboardState = (state) =>
+    useKeyboardState.mockImplementation((select) => select(state));
+  beforeEach(() => {
+    mockKeyboardState({ isVisible: true, height: 300 });
+  });
+  afterEach(() => {
+    mockKeyboardState({ isVisible: false, height: 0 });
   });
 
-  it('sends a stop-limit order with the direction from the last price to its trigger', async () => {
-    const { fakeApi } = await renderTrade();
-    await selectOrderOption('Stop-limit');
-    await enterText('Trigger (USDT)', '62000');
-    await enterText(AMOUNT, '0.001');
-
-    expect(await confirmBuy(fakeApi)).toMatchObject({
-      type: 'limit',
-      triggerPrice: '62000',
-      triggerDirection: 'fall',
-    });
-  });
-
-  it('warns of a stop-limit buy whose limit is below its trigger', async () => {
+  it('has its only submit button directly above the keyboard', async () => {
     await renderTrade();
-    await selectOrderOption('Stop-limit');
-    await enterText('Trigger (USDT)', '66000');
-    await enterText(AMOUNT, '0.001');
-    await pressControl('Buy BTC');
+    const submitButton = await screen.findByRole('button', { name: 'Buy BTC' });
+    const stickyView = screen.root.find(({ props }) => props.offset?.opened === 0);
 
-    expect(screen.getByText(/limit price is below your trigger/)).toBeOnTheScreen();
+    expect(within(stickyView).getByRole('button', { name: 'Buy BTC' })).toBe(submitButton);
   });
 
-  it('sends the selected time in force', async () => {
-    const { fakeApi } = await renderTrade();
-    await selectOrderOption('Fill or kill (FOK)');
-    await enterText(AMOUNT, '0.001');
+  it('closes the keyboard on Done', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    await renderTrade();
+    await pressControl('Done');
 
-    expect(await confirmBuy(fakeApi)).toMatchObject({ timeInForce: 'fok' });
-  });
-
-  it('repeats the same request on Retry after a lost reply', async () => {
-    const placeOrder = jest
-      .fn()
-      .mockReturnValueOnce(new Response('', { status: 504 }))
-      .mockReturnValue(createOrder());
-    const { fakeApi } = await renderTrade({ routes: { 'POST /orders': placeOrder } });
-    await enterText(AMOUNT, '0.001');
-    await pressControl('Buy BTC');
-    await pressControl('Confirm buy');
-    await pressControl('Retry');
-    await screen.findByText('Order placed');
-
-    const [firstRequest, secondRequest] = fakeApi.listRequests('POST /orders');
-    expect(secondRequest.body).toEqual(firstRequest.body);
-  });
-
-  it('shows a refusal and keeps the entered amount', async () => {
-    await renderTrade({ routes: { 'POST /orders': createProblemResponse(409, 'market_halted') } });
-    await enterText(AMOUNT, '0.001');
-    await pressControl('Buy BTC');
-    await pressControl('Confirm buy');
-
-    expect(await screen.findByText('Trading in this market is paused.')).toBeOnTheScreen();
-    expect(screen.getByLabelText(AMOUNT)).toHaveDisplayValue('0.001');
-  });
-
-  it('reports the received amount of a filled order net of its fee', async () => {
-    const { fakeApi } = await renderTrade({ routes: { 'POST /orders': createFilledOrder() } });
-    await enterText(AMOUNT, '0.001');
-    await confirmBuy(fakeApi);
-
-    expect(screen.getByText('Order filled')).toBeOnTheScreen();
-    expect(screen.getByText('0.000999 BTC')).toBeOnTheScreen();
-  });
-
-  it('reports why an order was rejected', async () => {
-    const rejectedOrder = createOrder({ status: 'rejected', cancelReason: 'fill_or_kill' });
-    const { fakeApi } = await renderTrade({ routes: { 'POST /orders': rejectedOrder } });
-    await enterText(AMOUNT, '0.001');
-    await confirmBuy(fakeApi);
-
-    expect(screen.getByText('Not filled')).toBeOnTheScreen();
-    expect(screen.getByText(/whole amount couldn't fill/)).toBeOnTheScreen();
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 });

@@ -11,25 +11,44 @@ import {
 } from '../../components/order-form/orderInput';
 import { estimateExecution } from '../../components/order-form/orderPricing';
 
-function convertPercentToSize(percent, side, available) {
-  const amount = applyPercent(available ?? 0, percent);
-  return side === 'buy'
-    ? { unit: 'total', value: percent === 100 ? amount : roundDown(amount, 2) }
-    : { unit: 'qty', value: amount };
-}
+const SLIDER_TOTAL_PRECISION = 2;
 
-/** Returns `{ quoteQty }` for a market buy sized in USDT, otherwise `{ qty }`, or `{}` if unknown. */
-function resolveSize({ market, size, pricing: { terms, expectedPrice }, available }) {
-  const { unit, value } =
-    size.unit === 'percent' ? convertPercentToSize(size.value, terms.side, available) : size;
-  if (unit === 'qty') {
-    return { qty: roundQty(value, market) };
-  }
+function convertTotalToSize(value, market, { terms, expectedPrice }) {
   const total = roundDown(value || 0, QUOTE_PRECISION);
   if (terms.side === 'buy' && terms.type === 'market') {
     return total.gt(0) ? { quoteQty: total.toString() } : {};
   }
   return expectedPrice ? { qty: roundQty(total.div(expectedPrice), market) } : {};
+}
+
+/** Rounds `qty` down to the decimals that the book shows, unless that breaks the minimum notional. */
+function shortenQty(qty, market, price) {
+  const shortQty = roundDown(qty, market.qtyDisplayPrecision);
+  return calculateNotional(price, shortQty).gte(market.minNotional) ? shortQty.toString() : qty;
+}
+
+/** 100% uses every digit of the balance, so that no dust remains. A smaller share is shortened. */
+function convertPercentToSize({ percent, market, pricing, available }) {
+  const amount = applyPercent(available, percent);
+  const isWholeBalance = percent === 100;
+  const total = isWholeBalance ? amount : roundDown(amount, SLIDER_TOTAL_PRECISION);
+  const orderSize =
+    pricing.terms.side === 'buy'
+      ? convertTotalToSize(total, market, pricing)
+      : { qty: roundQty(amount, market) };
+  return orderSize.qty && pricing.expectedPrice && !isWholeBalance
+    ? { qty: shortenQty(orderSize.qty, market, pricing.expectedPrice) }
+    : orderSize;
+}
+
+/** Returns `{ quoteQty }` for a market buy sized in USDT, otherwise `{ qty }`, or `{}` if unknown. */
+function resolveSize({ market, size: { unit, value }, pricing, available = '0' }) {
+  if (unit === 'percent') {
+    return convertPercentToSize({ percent: value, market, pricing, available });
+  }
+  return unit === 'total'
+    ? convertTotalToSize(value, market, pricing)
+    : { qty: roundQty(value, market) };
 }
 
 function estimateSpotOrder({ market, pricing, qty, quoteQty }) {
@@ -48,14 +67,19 @@ function estimateSpotOrder({ market, pricing, qty, quoteQty }) {
   };
 }
 
-function findSizeViolation({ market, pricing, orderSize, estimate, available, paidAsset }) {
+function findSizeViolation({ market, size, pricing, orderSize, estimate, available, paidAsset }) {
   const { terms, bestPrice } = pricing;
   if (!estimate && available === '0') {
     return { code: 'insufficient_balance', asset: paidAsset };
   }
   // Prices and qty are already rounded, so the minimum notional is the only rule left to break.
   if (!estimate || findOrderViolation(market, { ...terms, ...orderSize, bestPrice })) {
-    return { code: 'below_min_notional', amount: market.minNotional, asset: market.quote };
+    const isCausedByRounding = size.unit === 'total' && Decimal(size.value).gte(market.minNotional);
+    return {
+      code: isCausedByRounding ? 'rounded_below_min_notional' : 'below_min_notional',
+      amount: market.minNotional,
+      asset: market.quote,
+    };
   }
   return findBalanceViolation({
     asset: paidAsset,
@@ -74,13 +98,14 @@ export function planSpotOrder({ market, size, pricing, available }) {
   const [paidAsset, receivedAsset] =
     pricing.terms.side === 'buy' ? [market.quote, market.base] : [market.base, market.quote];
   const orderSize = resolveSize({ market, size, pricing, available });
-  const isEntered = isPositive(size.value) && Boolean(pricing.expectedPrice);
+  const isSizeKnown = size.unit !== 'percent' || available !== undefined;
+  const isEntered = isSizeKnown && isPositive(size.value) && Boolean(pricing.expectedPrice);
   const estimate =
     isEntered && (orderSize.qty || orderSize.quoteQty)
       ? estimateSpotOrder({ market, pricing, ...orderSize })
       : null;
   const violation = isEntered
-    ? findSizeViolation({ market, pricing, orderSize, estimate, available, paidAsset })
+    ? findSizeViolation({ market, size, pricing, orderSize, estimate, available, paidAsset })
     : null;
 
   return {
