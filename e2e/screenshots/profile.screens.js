@@ -53,6 +53,8 @@ test('settings', async ({ page, server, signInTrader }) => {
   await clickButton(page, 'Back');
   await clickButton(page, 'Terms and privacy');
   await captureWhenVisible(page, 'Who can use Daric', 'legal');
+  await page.getByRole('tab', { name: 'Privacy notice' }).click();
+  await captureWhenVisible(page, 'What we collect', 'privacy');
   await clickButton(page, 'Back');
   await clickButton(page, 'Sign out');
   await captureWhenVisible(page, 'Sign out of Daric?', 'sign-out');
@@ -85,10 +87,17 @@ test('verification', async ({ page, server, signInTrader }) => {
 });
 
 test('restrictions', async ({ page, server, signInTrader }) => {
-  const { userId } = await signInTrader({ email: 'restricted@example.com', kycStatus: 'none' });
+  const { userId, email } = await signInTrader({
+    email: 'restricted@example.com',
+    kycStatus: 'none',
+  });
   await openTab(page, 'Trade');
   await clickButton(page, 'Buy BTC');
   await captureWhenVisible(page, 'Verify now', 'kyc-prompt');
+  await server.api.post('/dev/kyc', { email, kycStatus: 'pending' });
+  await captureWhenVisible(page, 'View status', 'kyc-prompt-pending');
+  await server.api.post('/dev/kyc', { email, kycStatus: 'rejected' });
+  await captureWhenVisible(page, 'See why', 'kyc-prompt-rejected');
   await server.context.services.accounts.setFrozen({ userId, isFrozen: true });
   await captureWhenVisible(page, 'Your account is frozen', 'frozen-prompt');
   await closeSheet(page);

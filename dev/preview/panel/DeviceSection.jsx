@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { appBackgrounded, appForegrounded, LOCK_DELAY_MS } from '../../../src/store/sessionSlice';
 import { DEVICE_FLAG_LABELS, getDeviceFlag, setDeviceFlag } from '../services/deviceFlags';
 
 export function DeviceSection({ getPhoneWindow }) {
@@ -12,6 +13,12 @@ export function DeviceSection({ getPhoneWindow }) {
   function restartApp() {
     setIsOffline(false);
     getPhoneWindow().location.reload();
+  }
+
+  function simulateBackgroundTime() {
+    const { store } = getPhoneWindow().daricRuntime;
+    store.dispatch(appBackgrounded({ nowMs: Date.now() - LOCK_DELAY_MS }));
+    store.dispatch(appForegrounded({ nowMs: Date.now() }));
   }
 
   function handleFlagChange({ target }) {
@@ -36,6 +43,7 @@ export function DeviceSection({ getPhoneWindow }) {
           {label}
         </label>
       ))}
+      <button onClick={simulateBackgroundTime}>Spend 5 minutes in the background</button>
       <button onClick={restartApp}>Restart the app</button>
     </section>
   );

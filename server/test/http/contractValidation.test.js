@@ -77,3 +77,8 @@ test('with validateResponses, a result outside the contract returns 500', async 
   );
   await validatingApi.get('/orders').expect(500);
 });
+
+test("GET /health/live accepts the cache-busting parameter of a phone's probe", async () => {
+  const response = await createApi({ getLiveness() {} }).get('/health/live?_=1799526000000');
+  expect(response.status).toBe(204);
+});

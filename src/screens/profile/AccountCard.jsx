@@ -13,6 +13,7 @@ import {
   SkeletonBlock,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { ROUTES } from '../../navigation/routeNames';
 import { createStylesHook, RADII } from '../../theme';
 import { KYC_STATUS_STYLES } from './verification/kycStatusStyles';
@@ -28,6 +29,7 @@ export function AccountCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { query } = useAccount();
   return (
     <QueryContent query={query} skeleton={SKELETON} isCompact>
@@ -37,7 +39,7 @@ export function AccountCard() {
             <Icon icon={UserRound} size={24} color="accentText" />
           </View>
           <View style={styles.texts}>
-            <AppText variant="headline" numberOfLines={1} ellipsizeMode="middle">
+            <AppText variant={isNarrowScreen ? 'body' : 'headline'} weight="semibold">
               {email}
             </AppText>
             <Badge

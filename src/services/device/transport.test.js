@@ -28,3 +28,9 @@ test.each([
   const { error } = await sendRequest('https://api.daric.test/balances', {});
   expect(error.status).toBe(expectedStatus);
 });
+
+test('getImageSource returns an array whose entry has the token', () => {
+  expect(transport.getImageSource('https://api.daric.test/uploads/1', 'token')).toEqual([
+    { uri: 'https://api.daric.test/uploads/1', headers: { Authorization: 'Bearer token' } },
+  ]);
+});

@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { BackHandler, Platform, Text } from 'react-native';
 import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
 import { createFakeBiometrics, createFakeStorage } from '../../../../dev/fakes/createFakeServices';
 import { buildAccount } from '../../../../test/buildAccount';
@@ -166,4 +166,14 @@ test('the content is covered while the app is inactive', async () => {
   expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
   await act(async () => changeAppState('active'));
   expect(screen.queryByTestId('privacy-cover')).toBeNull();
+});
+
+test("Android's Back returns from the PIN reset to the lock screen", async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderLocked();
+  await fireEventAsync.press(screen.getByText('Forgot PIN?'));
+  await act(async () => addListener.mock.calls.findLast(([, handleBack]) => handleBack()));
+  platform.restore();
+  expect(screen.getByText('Enter your PIN')).toBeVisible();
 });

@@ -6,9 +6,9 @@ import { FORMAT_CONVENTIONS } from '../../../i18n/formatConventions';
 
 // Three named inputs, because "03/04" means a different date in different countries.
 const PARTS = {
-  day: { length: 2, autoComplete: 'birthdate-day' },
-  month: { length: 2, autoComplete: 'birthdate-month' },
-  year: { length: 4, autoComplete: 'birthdate-year' },
+  day: { length: 2, autoComplete: 'bday-day' },
+  month: { length: 2, autoComplete: 'bday-month' },
+  year: { length: 4, autoComplete: 'bday-year' },
 };
 
 /** @param {{ day: string, month: string, year: string }} props.value */

@@ -8,7 +8,7 @@ import { createStylesHook, RADII } from '../../../theme';
 function PhotoActions({ title, slot }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const buttonProps = { size: 'small', variant: 'secondary' };
+  const buttonProps = { size: 'small', variant: 'secondary', style: styles.action };
   return (
     <View style={styles.actions}>
       <Button
@@ -78,5 +78,6 @@ const useStyles = createStylesHook((colors) => ({
   body: { flex: 1, justifyContent: 'space-between', gap: 8 },
   texts: { gap: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
   badge: { alignSelf: 'flex-start' },
 }));
