@@ -6,6 +6,7 @@ import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { SheetNotification } from '../notifications/SheetNotification';
 import { selectIsLocked } from '../store/sessionSlice';
 import { ANIMATION_DURATION_MS, createStylesHook, GUTTER, RADII } from '../theme';
 import { AppText } from './AppText';
@@ -106,6 +107,7 @@ function OpenSheet({
           </ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
+        <SheetNotification onCloseSheet={isDismissible ? onClose : undefined} />
       </GestureHandlerRootView>
     </RawBottomSheet>
   );

@@ -1,11 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../services/ServicesContext';
+import {
+  notificationAdded,
+  notificationDismissed,
+  selectCurrentNotification,
+  selectIsSheetOpen,
+} from '../store/notificationsSlice';
 import { selectIsLocked, selectIsSignedIn } from '../store/sessionSlice';
-import { enqueueNotification } from './enqueueNotification';
-import { NotificationBanner } from './NotificationBanner';
+import { BANNER_MARGIN, NotificationBanner } from './NotificationBanner';
 import {
   useDepositNotifications,
   useOrderNotifications,
@@ -15,53 +20,49 @@ import {
 const ROUTINE_DURATION_MS = 4000;
 const URGENT_DURATION_MS = 10_000;
 
-function NotificationQueue() {
-  const navigation = useNavigation();
-  const { haptics } = useServices();
-  const isLocked = useSelector(selectIsLocked);
-  const [queue, setQueue] = useState([]);
-  const notification = isLocked ? undefined : queue[0];
-
-  const addNotification = (added) => setQueue((queued) => enqueueNotification(queued, added));
+function NotificationSources() {
+  const dispatch = useDispatch();
+  const addNotification = (notification) => dispatch(notificationAdded(notification));
   useOrderNotifications(addNotification);
   usePositionNotifications(addNotification);
   useDepositNotifications(addNotification);
+  return null;
+}
 
-  const dismissNotification = useCallback(
-    () => setQueue((queued) => queued.filter((other) => other !== notification)),
-    [notification],
-  );
+/** Announces `notification` and dismisses it after a timeout. An open sheet draws the banner itself. */
+function CurrentNotification({ notification }) {
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const { haptics } = useServices();
+  const isSheetOpen = useSelector(selectIsSheetOpen);
 
   useEffect(() => {
-    if (!notification) {
-      return undefined;
-    }
-    const { title, message, isUrgent } = notification;
+    const { key, title, message, isUrgent } = notification;
     haptics.trigger(isUrgent ? 'error' : 'success');
     AccessibilityInfo.announceForAccessibility(`${title}\n${message}`);
     const timeoutId = setTimeout(
-      dismissNotification,
+      () => dispatch(notificationDismissed(key)),
       isUrgent ? URGENT_DURATION_MS : ROUTINE_DURATION_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [dismissNotification, haptics, notification]);
+  }, [dispatch, haptics, notification]);
 
-  function openNotification() {
-    dismissNotification();
-    navigation.navigate(notification.route.name, notification.route.params, { pop: true });
-  }
-
-  return notification ? (
-    <NotificationBanner
-      key={notification.key}
-      notification={notification}
-      onPress={openNotification}
-      onDismiss={dismissNotification}
-    />
-  ) : null;
+  return isSheetOpen ? null : (
+    <NotificationBanner notification={notification} top={insets.top + BANNER_MARGIN} />
+  );
 }
 
 /** Shows account events above every screen, one at a time. They wait while the app is locked. */
 export function NotificationHost() {
-  return useSelector(selectIsSignedIn) ? <NotificationQueue /> : null;
+  const isSignedIn = useSelector(selectIsSignedIn);
+  const isLocked = useSelector(selectIsLocked);
+  const notification = useSelector(selectCurrentNotification);
+  return (
+    <>
+      {isSignedIn && <NotificationSources />}
+      {notification && !isLocked && (
+        <CurrentNotification key={notification.key} notification={notification} />
+      )}
+    </>
+  );
 }

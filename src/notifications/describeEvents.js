@@ -1,16 +1,12 @@
 import { Decimal } from '@daric/trading-rules/decimal';
 import { MARGIN_CALL_RATIO } from '@daric/trading-rules/margin';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import Check from 'lucide-react-native/icons/check';
-import Crosshair from 'lucide-react-native/icons/crosshair';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ROUTES, TABS } from '../navigation/routeNames';
 import { getOrderAction } from '../utils/orderClassification';
 
 /**
  * @typedef {object} Notification
  * @property {string} key A later notification with the same key replaces this one.
- * @property {'buy' | 'accent' | 'sell'} tone
+ * @property {'fill' | 'trigger' | 'deposit' | 'warning'} type Selects the icon.
  * @property {boolean} [isUrgent] It is shown first, and for longer.
  * @property {{ name: string, params: object }} route What a press opens.
  */
@@ -31,38 +27,40 @@ export function describeOrderChange({ t, marketFormatters, order, previousOrder 
   const hasNewFill = Decimal(order.filledQty).gt(previousOrder?.filledQty ?? 0);
   const isTriggered =
     Boolean(order.triggerPrice && order.triggeredAt) && !previousOrder?.triggeredAt;
-  // A liquidation is reported from its position.
-  if (order.origin === 'liquidation' || !(hasNewFill || isTriggered)) {
+  // Without `previousOrder`, the fills and trigger of an order that the trader cancels are old ones.
+  const isOldEvent = !previousOrder && order.cancelReason === 'requested';
+  const isReportedByPosition = order.origin === 'liquidation';
+  if (!(hasNewFill || isTriggered) || isOldEvent || isReportedByPosition) {
     return null;
   }
 
-  let message = t('notifications.order.resting', {
-    pair: pairName,
-    price: formatPriceWithUnit(order.price),
-  });
+  const notification = {
+    key: `order:${order.id}`,
+    type: order.origin === 'trader' && !isTriggered ? 'fill' : 'trigger',
+    title: t(`notifications.order.title.${getOrderTitleCode(order, isTriggered)}`),
+    route: { name: ROUTES.orderDetail, params: { orderId: order.id } },
+  };
   if (hasNewFill) {
-    message = t(`notifications.order.fill.${getOrderAction(order)}`, {
+    const message = t(`notifications.order.fill.${getOrderAction(order)}`, {
       amount: formatBaseAmount(order.filledQty),
       price: formatPriceWithUnit(order.averagePrice),
     });
-  } else if (order.cancelReason) {
-    message = t('notifications.order.unfilled', { pair: pairName });
+    return { ...notification, message };
   }
-  const isPlainFill = order.origin === 'trader' && !isTriggered;
-  return {
-    key: `order:${order.id}`,
-    icon: isPlainFill ? Check : Crosshair,
-    tone: isPlainFill ? 'buy' : 'accent',
-    title: t(`notifications.order.title.${getOrderTitleCode(order, isTriggered)}`),
-    message,
-    route: { name: ROUTES.orderDetail, params: { orderId: order.id } },
-  };
+  if (order.cancelReason) {
+    const message = t('notifications.order.unfilled', { pair: pairName });
+    return { ...notification, message, type: 'warning', isUrgent: true };
+  }
+  const message = t('notifications.order.resting', {
+    pair: pairName,
+    price: formatPriceWithUnit(order.price),
+  });
+  return { ...notification, message };
 }
 
 export const describeLiquidation = ({ t, marketFormatters, position }) => ({
   key: `position:${position.id}`,
-  icon: TriangleAlert,
-  tone: 'sell',
+  type: 'warning',
   isUrgent: true,
   title: t(`notifications.liquidation.title.${position.side}`, { symbol: position.symbol }),
   message: t('notifications.liquidation.message', {
@@ -73,8 +71,7 @@ export const describeLiquidation = ({ t, marketFormatters, position }) => ({
 
 export const describeMarginCall = ({ t, marketFormatters, position }) => ({
   key: `position:${position.id}`,
-  icon: TriangleAlert,
-  tone: 'sell',
+  type: 'warning',
   isUrgent: true,
   title: t('notifications.marginCall.title', {
     percent: marketFormatters.formatRate(MARGIN_CALL_RATIO, { decimals: 0 }),
@@ -88,8 +85,7 @@ export const describeMarginCall = ({ t, marketFormatters, position }) => ({
 
 export const describeDeposit = ({ t, formatters, transfer }) => ({
   key: `transfer:${transfer.id}`,
-  icon: ArrowDownToLine,
-  tone: 'buy',
+  type: 'deposit',
   title: t('notifications.deposit.title'),
   message: t('notifications.deposit.message', {
     amount: formatters.formatAmount(transfer.amount, transfer.asset),

@@ -5,6 +5,7 @@ import { connectionSlice } from './connectionSlice';
 import { favouritesSlice } from './favouritesSlice';
 import { kycPromptSlice } from './kycPromptSlice';
 import { marketDataSlice } from './marketDataSlice';
+import { notificationsSlice } from './notificationsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { supportSlice } from './supportSlice';
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   favouritesSlice,
   kycPromptSlice,
   marketDataSlice,
+  notificationsSlice,
   preferencesSlice,
   sessionSlice,
   supportSlice,

@@ -173,4 +173,31 @@ describe('PATCH /orders/{id}', () => {
 
     expect(await getOrder(seller, order)).toMatchObject({ status: 'pending', triggerPrice: '90' });
   });
+
+  test('executes a stop at once if the price has passed its new trigger in triggerDirection', async () => {
+    const { buyer, seller, executeTradeAt } = await createFixture();
+    await executeTradeAt('100');
+    await buyer.placeBuy({ price: '99', qty: '1' });
+    const order = await seller.placeSell({ triggerPrice: '95', qty: '1' });
+
+    const changes = { triggerPrice: '100.1', triggerDirection: 'fall' };
+
+    expect(await readBody(sendAmendment(seller, order, changes))).toMatchObject({
+      status: 'filled',
+    });
+  });
+
+  test('refuses a trigger that would execute a stop against an empty book, and the old stop stands', async () => {
+    const { seller, executeTradeAt } = await createFixture();
+    await executeTradeAt('100');
+    const order = await seller.placeSell({ triggerPrice: '95', qty: '1' });
+
+    await expectProblem(
+      sendAmendment(seller, order, { triggerPrice: '100' }),
+      422,
+      'amendment_refused',
+    );
+
+    expect(await getOrder(seller, order)).toMatchObject({ status: 'pending', triggerPrice: '95' });
+  });
 });

@@ -80,6 +80,20 @@ describe('EditOrderSheet', () => {
     expect(await waitForRequestBody(fakeApi, 'PATCH /orders/1')).toEqual({ price: '61000' });
   });
 
+  it('sends a changed trigger with the direction that it showed', async () => {
+    const { fakeApi } = await openEditSheet({
+      order: createOrder({ status: 'pending', triggerPrice: '60000', triggerDirection: 'fall' }),
+    });
+    await enterText('Trigger (USDT)', '63990');
+    await screen.findByText('Starts when the last price falls to 63,990.0 USDT.');
+    await pressControl('Save changes');
+
+    expect(await waitForRequestBody(fakeApi, 'PATCH /orders/1')).toEqual({
+      triggerPrice: '63990',
+      triggerDirection: 'fall',
+    });
+  });
+
   it('refuses an amount that is not above the filled amount', async () => {
     await openEditSheet({
       order: createOrder({ status: 'partially_filled', filledQty: '0.0004' }),

@@ -36,13 +36,16 @@ export function planOrderAmendment({ market, order, size, pricing }) {
   if (!isPositive(size.value)) {
     return { changes: null };
   }
-  const { price, triggerPrice } = pricing.terms;
+  const { price, triggerPrice, triggerDirection } = pricing.terms;
   const qty = size.unit === 'qty' ? roundQty(size.value, market) : undefined;
   const quoteQty =
     size.unit === 'total' ? roundDown(size.value, QUOTE_PRECISION).toString() : undefined;
   const values = { price, triggerPrice, qty, quoteQty };
   const violation = findSizeViolation({ market, order, values });
   const changes = pickBy(values, (value, field) => value && value !== order[field]);
+  if (changes.triggerPrice) {
+    changes.triggerDirection = triggerDirection;
+  }
 
   return {
     violation,

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectCurrentNotification, sheetClosed, sheetOpened } from '../store/notificationsSlice';
+import { NotificationBanner } from './NotificationBanner';
+
+/**
+ * Shows the current notification over the title of a sheet, whose Modal covers NotificationHost.
+ * @param {() => void} [props.onCloseSheet] Omitted while the sheet must stay open.
+ */
+export function SheetNotification({ onCloseSheet }) {
+  const dispatch = useDispatch();
+  const notification = useSelector(selectCurrentNotification);
+
+  useEffect(() => {
+    dispatch(sheetOpened());
+    return () => dispatch(sheetClosed());
+  }, [dispatch]);
+
+  return notification ? (
+    <NotificationBanner
+      key={notification.key}
+      notification={notification}
+      top={0}
+      isDisabled={!onCloseSheet}
+      onBeforeNavigate={onCloseSheet}
+    />
+  ) : null;
+}
