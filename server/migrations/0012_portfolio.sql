@@ -10,6 +10,6 @@ CREATE TABLE portfolio_snapshots (
 );
 
 -- One index serves every history filter, because the engine maintains it on each entry.
--- The predicate excludes the id range of the system accounts.
+-- The predicate excludes the id range of the system accounts and pools.
 CREATE INDEX ledger_entries_by_asset_and_type ON ledger_entries (account_id, asset, type, id)
   WHERE account_id > '00000000-0000-4000-8000-ffffffffffff';

@@ -1,5 +1,6 @@
 import { sumDecimals } from '@daric/trading-rules/decimal';
 import { listQuotesForBatch, saveQuotes, sumLiveQuotesByAsset } from './convertRepository.js';
+import { LARGE_QUOTE_LIMIT } from './quoteCapacity.js';
 
 export const isQuoteLive = (quote, now) =>
   quote.status === 'quoted' && Date.parse(quote.expiresAt) > now.getTime();
@@ -20,7 +21,8 @@ export class QuoteBatch {
   static async load(db, payloads, now) {
     const userIds = [...new Set(payloads.map((payload) => payload.userId))];
     const quoteIds = payloads.flatMap((payload) => payload.quoteId ?? []);
-    const quotes = await listQuotesForBatch(db, { userIds, quoteIds, now });
+    const largeSince = new Date(now - LARGE_QUOTE_LIMIT.windowMs);
+    const quotes = await listQuotesForBatch(db, { userIds, quoteIds, now, largeSince });
     return new QuoteBatch(
       quotes.filter((quote) => userIds.includes(quote.userId)),
       await sumLiveQuotesByAsset(db, { excludedUserIds: userIds, now }),
@@ -43,6 +45,13 @@ export class QuoteBatch {
       .filter((quote) => quote.fromAsset === asset || quote.toAsset === asset)
       .map((quote) => quote.usdtAmount);
     return sumDecimals(amounts).plus(this.#outsideAmountsByAsset.get(asset) ?? 0);
+  }
+
+  /** Counts the trader's unexecuted large quotes within `LARGE_QUOTE_LIMIT.windowMs`. */
+  countUnexecutedLargeQuotes(userId) {
+    return [...this.#quotesById.values()].filter(
+      (quote) => quote.userId === userId && quote.isLarge && quote.status !== 'executed',
+    ).length;
   }
 
   /** Adds or replaces `quote`. All changes are written in one statement when `batch` commits. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { QUOTE_TTL_MS } from '@daric/trading-rules/convert';
-import { countDecimalPlaces, Decimal, getMax, getMin, ZERO } from '@daric/trading-rules/decimal';
+import { countDecimalPlaces, Decimal, ZERO } from '@daric/trading-rules/decimal';
 import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import { getSpotSymbol } from '@daric/trading-rules/valuation';
 import { settleMarket } from '../engine/matching/settleMarket.js';
@@ -12,10 +12,8 @@ import {
   priceConversion,
 } from './convertPricing.js';
 import { isQuoteLive, QuoteBatch } from './QuoteBatch.js';
+import { calculateQuoteCapacity } from './quoteCapacity.js';
 import { serializeQuote } from './serializeQuote.js';
-
-// Above this share of a level, moving a pool while its quotes are live is profitable.
-const MAX_QUOTED_LEVEL_SHARE = '0.25';
 
 const createUnavailableError = (asset) =>
   new ApiError(422, 'convert_unavailable', `asset=${asset} has no open, funded pool`, { asset });
@@ -57,14 +55,8 @@ function assertPrecision(route, { fromAsset: asset, fromAmount }) {
   }
 }
 
-function assertWithinLimit(route, { userId, fromAmount }, quotes, now) {
-  const capacities = listRouteMarkets(route).map(({ base, pool }) =>
-    pool
-      .getLevelValue()
-      .times(MAX_QUOTED_LEVEL_SHARE)
-      .minus(quotes.sumLiveQuotes({ asset: base, excludedUserId: userId, now })),
-  );
-  const maxFromAmount = calculateMaxFromAmount(route, getMax(capacities.reduce(getMin), ZERO));
+function assertWithinLimit(route, { fromAmount }, maxUsdtAmount) {
+  const maxFromAmount = calculateMaxFromAmount(route, maxUsdtAmount);
   if (maxFromAmount.lt(fromAmount)) {
     const detail = `fromAmount=${fromAmount} exceeds maxFromAmount=${maxFromAmount}`;
     throw new ApiError(422, 'convert_limit_exceeded', detail, {
@@ -81,7 +73,11 @@ function createQuote(batch, request, quotes) {
   const route = getRoute(batch, request);
   assertPrecision(route, request);
   assertTraderCanPay(batch, request);
-  assertWithinLimit(route, request, quotes, batch.now);
+  const capacity = calculateQuoteCapacity(listRouteMarkets(route), quotes, {
+    userId,
+    now: batch.now,
+  });
+  assertWithinLimit(route, request, capacity.maxUsdtAmount);
 
   const fromAmount = Decimal(request.fromAmount);
   const { usdtAmount, toAmount, marketRate } = priceConversion(route, fromAmount);
@@ -103,6 +99,7 @@ function createQuote(batch, request, quotes) {
     toAmount: toAmount.toString(),
     usdtAmount: usdtAmount.toString(),
     marketRate: marketRate.toString(),
+    isLarge: usdtAmount.gt(capacity.largeQuoteThreshold),
     status: 'quoted',
     expiresAt: new Date(batch.now.getTime() + QUOTE_TTL_MS).toISOString(),
     executedAt: null,

@@ -1,12 +1,17 @@
 import { queryRow, queryRows } from '../db/queries.js';
 
-/** Lists the live quotes of `userIds`, and the quotes `quoteIds` in any status. */
-export function listQuotesForBatch(db, { userIds, quoteIds, now }) {
+/**
+ * Lists the live quotes of `userIds`, their unexecuted large quotes that expire after `largeSince`,
+ * and the quotes `quoteIds` in any status.
+ */
+export function listQuotesForBatch(db, { userIds, quoteIds, now, largeSince }) {
   return queryRows(
     db,
     `SELECT * FROM convert_quotes
-     WHERE (status = 'quoted' AND expires_at > $3 AND user_id = ANY($1)) OR id = ANY($2)`,
-    [userIds, quoteIds, now],
+     WHERE (status = 'quoted' AND expires_at > $3 AND user_id = ANY($1))
+       OR (is_large AND status <> 'executed' AND expires_at > $4 AND user_id = ANY($1))
+       OR id = ANY($2)`,
+    [userIds, quoteIds, now, largeSince],
   );
 }
 
@@ -28,11 +33,11 @@ export async function saveQuotes(db, quotes) {
     name: 'save-convert-quotes',
     text: `
       INSERT INTO convert_quotes (id, user_id, from_asset, to_asset, from_amount, to_amount,
-                                  usdt_amount, market_rate, status, expires_at, executed_at)
+                                  usdt_amount, market_rate, is_large, status, expires_at, executed_at)
       SELECT * FROM json_to_recordset($1) AS quote (
         id uuid, "userId" uuid, "fromAsset" text, "toAsset" text, "fromAmount" numeric,
-        "toAmount" numeric, "usdtAmount" numeric, "marketRate" numeric, status text,
-        "expiresAt" timestamptz, "executedAt" timestamptz
+        "toAmount" numeric, "usdtAmount" numeric, "marketRate" numeric, "isLarge" boolean,
+        status text, "expiresAt" timestamptz, "executedAt" timestamptz
       )
       ON CONFLICT (id) DO UPDATE SET
         status = excluded.status,

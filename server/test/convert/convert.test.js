@@ -1,5 +1,6 @@
 import { Decimal, roundDown } from '@daric/trading-rules/decimal';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { LARGE_QUOTE_LIMIT } from '../../src/convert/quoteCapacity.js';
 import { convertAmount, createQuote, postExecution, postQuote } from '../support/convert.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { expectReconciled, placeOrder } from '../support/trading.js';
@@ -115,6 +116,44 @@ describe('POST /convert/quote', () => {
     await createQuote(trader, '60000', 'USDT', 'BTC');
     const { body } = await postExecution(trader, previousQuote).expect(422);
     expect(body.code).toBe('quote_expired');
+  });
+});
+
+describe('the limit on unexecuted large quotes', () => {
+  const BALANCE = '1000000';
+
+  async function getMaxFromAmount(trader) {
+    const { body } = await postQuote(trader, BALANCE, 'USDT', 'BTC').expect(422);
+    return body.maxFromAmount;
+  }
+
+  async function createLargestQuotes(trader, quoteCount) {
+    for (let index = 0; index < quoteCount; index += 1) {
+      await createQuote(trader, await getMaxFromAmount(trader), 'USDT', 'BTC');
+    }
+  }
+
+  test("leaves half of the pool's capacity to other traders", async () => {
+    const trader = await createTrader({ USDT: BALANCE });
+    const otherTrader = await createTrader({ USDT: BALANCE });
+    const capacity = await getMaxFromAmount(trader);
+    await createLargestQuotes(trader, LARGE_QUOTE_LIMIT.maxUnexecutedCount + 1);
+    expect(Number(await getMaxFromAmount(otherTrader))).toBeCloseTo(capacity / 2);
+  });
+
+  test('ends after its window', async () => {
+    const trader = await createTrader({ USDT: BALANCE });
+    const capacity = await getMaxFromAmount(trader);
+    await createLargestQuotes(trader, LARGE_QUOTE_LIMIT.maxUnexecutedCount);
+    server.clock.advanceBy(LARGE_QUOTE_LIMIT.windowMs + 10_000);
+    expect(await getMaxFromAmount(trader)).toBe(capacity);
+  });
+
+  test('does not count small quotes', async () => {
+    const trader = await createTrader({ USDT: BALANCE });
+    const capacity = await getMaxFromAmount(trader);
+    await Promise.all(Array.from({ length: 10 }, () => createQuote(trader, '100', 'USDT', 'BTC')));
+    expect(await getMaxFromAmount(trader)).toBe(capacity);
   });
 });
 

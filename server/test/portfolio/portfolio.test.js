@@ -2,6 +2,7 @@ import { Decimal, sumDecimals } from '@daric/trading-rules/decimal';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createFakeAddress } from '../../dev/chain/fakeAddresses.js';
 import { creditAccount } from '../../dev/creditAccount.js';
+import { queryRow, queryRows } from '../../src/db/queries.js';
 import { convertAmount } from '../support/convert.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { expectProblem, getBalance, listItems, placeOrder, readBody } from '../support/trading.js';
@@ -192,6 +193,20 @@ describe('GET /ledger-entries', () => {
       );
     },
   );
+
+  test("the filter index holds traders' entries and no pool's or system account's", async () => {
+    const { predicate } = await queryRow(
+      server.pool,
+      `SELECT pg_get_expr(indpred, indrelid) AS predicate FROM pg_index
+       WHERE indexrelid = 'ledger_entries_by_asset_and_type'::regclass`,
+    );
+    const indexedKinds = await queryRows(
+      server.pool,
+      `SELECT DISTINCT kind FROM ledger_entries JOIN accounts ON accounts.id = account_id
+       WHERE ${predicate}`,
+    );
+    expect(indexedKinds).toEqual([{ kind: 'trader' }]);
+  });
 
   test('shows an entry only to its owner', async () => {
     const [entry] = await listItems(trader, '/ledger-entries');
