@@ -1254,6 +1254,8 @@ paths:
     get:
       operationId: listPortfolioSnapshots
       summary: Lists the stored total values in a range, oldest first.
+      tags:
+        - Portfolio
       parameters:
         - name: range
           in: query

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { captureWithText } from '../support/captureWithText.js';
+import { createScreenCapturer } from '../support/createScreenCapturer.js';
 import { openTab, test, TEST_PIN } from '../support/fixtures.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
+
+const captureState = createScreenCapturer('wallet');
 
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 
@@ -40,7 +42,6 @@ async function createActivity({ services: { engine, convert } }, userId) {
 }
 
 test('wallet', async ({ page, server }) => {
-  const capture = (state, text) => captureWithText(page, text, `wallet-${state}`);
   const trader = await server.api.post('/dev/users', {
     email: 'statement@example.com',
     pin: TEST_PIN,
@@ -52,48 +53,59 @@ test('wallet', async ({ page, server }) => {
   // The app opens after the fills, so that their notifications do not cover the total.
   await page.goto(`/#token=${trader.token}`);
   await openTab(page, 'Wallet');
-  await capture('assets', '1w');
+  await captureState(page, '1w', 'assets');
   await clickButton(page, 'Hide balances');
-  await capture('hidden', '••••');
+  await captureState(page, '••••', 'hidden');
   await clickButton(page, 'Show balances');
   await clickButton(page, 'Search your assets');
   await page.getByRole('textbox', { name: 'Search coins' }).fill('eth');
-  await capture('search', 'Tether');
+  await captureState(page, 'Tether', 'search');
   await clickButton(page, /^ETH/);
-  await capture('asset', 'ETH/USDT sell order');
+  await captureState(page, 'ETH/USDT sell order', 'asset');
   await clickButton(page, 'Back');
   await clickButton(page, /^USDT/);
-  await capture('asset-locks', 'BTCUSDT long margin');
+  await captureState(page, 'BTCUSDT long margin', 'asset-locks');
   await clickButton(page, 'Back');
 
   await page.getByRole('tab', { name: 'History' }).click();
-  await capture('history', 'USDT to SOL');
+  await captureState(page, 'USDT to SOL', 'history');
   await clickButton(page, 'All types');
-  await capture('history-type-sheet', 'Funding payments');
+  await captureState(page, 'Funding payments', 'history-type-sheet');
   await page.getByRole('radio', { name: 'Spot trades' }).click();
-  await capture('history-filtered', 'Bought BTC');
+  await captureState(page, 'Bought BTC', 'history-filtered');
   await clickButton(page, /Bought BTC/);
-  await capture('entry', 'Balance before');
+  await captureState(page, 'Balance before', 'entry');
   await clickButton(page, 'Back');
 
   await clickButton(page, 'Statement');
-  await capture('statement', 'This month');
-  await page.getByRole('radio', { name: 'Choose dates' }).click();
-  await page.getByLabel('First day').fill('2026-01-01');
+  await captureState(page, 'This month', 'statement');
+  await page.getByLabel('First day').fill('15 Jan 2026');
   await page.getByLabel('Last day').fill('03/05/2026');
   await clickButton(page, 'Send statement');
-  await capture('statement-invalid-date', 'Enter year, month and day');
+  await captureState(page, 'This could be', 'statement-invalid-date');
   await page.getByRole('radio', { name: 'All time' }).click();
   await clickButton(page, 'Send statement');
-  await capture('statement-sent', 'Your statement is on its way');
+  await captureState(page, 'Your statement is on its way', 'statement-sent');
+});
+
+test('wallet before its first snapshot, and offline', async ({ page, context, signInTrader }) => {
+  // The server would take the first snapshot if a quarter hour began during this test.
+  await page.route('**/portfolio/snapshots*', (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await signInTrader({ balances: { USDT: '50', BTC: '0.00077922' } });
+  await openTab(page, 'Wallet');
+  await captureState(page, 'Your chart starts soon', 'new');
+  await context.setOffline(true);
+  await captureState(page, 'You are offline', 'offline');
 });
 
 test('empty wallet', async ({ page, signInTrader }) => {
   await signInTrader();
   await openTab(page, 'Wallet');
-  await captureWithText(page, 'No assets yet – deposit to start', 'wallet-empty');
+  await captureState(page, 'No assets yet – deposit to start', 'empty');
   await page.getByRole('tab', { name: 'History' }).click();
-  await captureWithText(page, 'No history yet', 'wallet-history-empty');
+  await captureState(page, 'No history yet', 'history-empty');
 });
 
 test('wallet while loading and after a failure', async ({ page, signInTrader }) => {
@@ -101,15 +113,15 @@ test('wallet while loading and after a failure', async ({ page, signInTrader }) 
   await page.route(/\/(balances|portfolio)\b/, (route) => pendingRoutes.push(route));
   await signInTrader();
   await openTab(page, 'Wallet');
-  await captureWithText(page, 'Total value', 'wallet-loading');
+  await captureState(page, 'Total value', 'loading');
   for (const route of pendingRoutes) {
     await route.fulfill({ status: 500, json: { code: 'internal_error' } });
   }
-  await captureWithText(page, "We couldn't load this", 'wallet-error');
+  await captureState(page, "We couldn't load this", 'error');
 });
 
 test('wallet of a visitor', async ({ page }) => {
   await openAsVisitor(page);
   await openTab(page, 'Wallet');
-  await captureWithText(page, 'Sign in to see your wallet', 'wallet-visitor');
+  await captureState(page, 'Sign in to see your wallet', 'visitor');
 });

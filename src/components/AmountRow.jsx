@@ -12,11 +12,10 @@ export function AmountRow({
   amountColor,
   amountDetail,
   variant = 'body',
-  style,
   onPress,
 }) {
   return (
-    <Touchable style={[styles.row, style]} onPress={onPress}>
+    <Touchable style={styles.row} onPress={onPress}>
       {leading}
       <View style={styles.lines}>
         <View style={[styles.line, styles.firstLine]}>

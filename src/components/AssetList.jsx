@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 import { useBalancesQuery } from '../hooks/useBalance';
+import { useBalanceFormatters } from '../hooks/useBalanceFormatters';
 import { useAssets } from '../hooks/useCatalog';
-import { useFormatters } from '../hooks/useFormatters';
 import { selectTickersBySymbol } from '../store/marketDataSlice';
 import { GUTTER, HEIGHTS } from '../theme';
 import { filterBySearchText, normalizeSearchText } from '../utils/searchText';
@@ -52,7 +52,7 @@ function useAssetOptions({ assets, filterAsset, searchText }) {
 }
 
 function AssetOptionRow({ option, isSelected, onSelect }) {
-  const { formatQty } = useFormatters();
+  const { formatQty } = useBalanceFormatters();
   return (
     <Touchable style={styles.row} onPress={() => onSelect(option.symbol)}>
       <CoinIcon asset={option.symbol} size={34} />

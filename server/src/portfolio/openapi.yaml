@@ -21,6 +21,7 @@ paths:
     get:
       operationId: listPortfolioSnapshots
       summary: Lists the stored total values in a range, oldest first.
+      tags: [Portfolio]
       parameters:
         - {
             name: range,

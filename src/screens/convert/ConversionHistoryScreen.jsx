@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useTranslation } from 'react-i18next';
 import { createPagedQueryHook } from '../../api';
-import { EmptyState, PagedList, Screen, ScreenHeader } from '../../components';
-import { navigateToTab } from '../../navigation/navigateToTab';
-import { TABS } from '../../navigation/routeNames';
+import { PagedList, Screen, ScreenHeader } from '../../components';
 import { ConversionRow } from './ConversionRow';
+import { NoConversions } from './NoConversions';
 
 const useConversionPages = createPagedQueryHook('listConversions');
 
@@ -13,23 +10,11 @@ const renderConversion = ({ item }) => <ConversionRow conversion={item} />;
 
 export function ConversionHistoryScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useConversionPages();
   return (
     <Screen>
       <ScreenHeader title={t('convert.history.title')} />
-      <PagedList
-        query={query}
-        renderItem={renderConversion}
-        emptyState={
-          <EmptyState
-            icon={ArrowDownUp}
-            title={t('convert.history.empty')}
-            actionLabel={t('wallet.actions.convert')}
-            onAction={() => navigateToTab(navigation, TABS.trade, { mode: 'convert' })}
-          />
-        }
-      />
+      <PagedList query={query} renderItem={renderConversion} emptyState={<NoConversions />} />
     </Screen>
   );
 }

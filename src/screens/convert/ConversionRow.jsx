@@ -5,7 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { ROUTES } from '../../navigation/routeNames';
 import { CoinPair } from './CoinPair';
 
-export function ConversionRow({ conversion, style }) {
+export function ConversionRow({ conversion }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatDateTime } = useFormatters();
@@ -17,7 +17,6 @@ export function ConversionRow({ conversion, style }) {
       subtitle={formatDateTime(executedAt)}
       amount={formatAmount(toAmount, toAsset, { isSigned: true })}
       amountDetail={formatAmount(`-${fromAmount}`, fromAsset)}
-      style={style}
       onPress={() => navigation.navigate(ROUTES.conversionDetail, { quoteId: id })}
     />
   );

@@ -7,12 +7,13 @@ import { useDecimalInput } from '../../hooks/useDecimalInput';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook, RADII } from '../../theme';
 import { AssetAmountCard } from './AssetAmountCard';
+import { useEstimatedAmount } from './useEstimatedAmount';
 
 const FLIP_BUTTON_SIZE = 46;
 const CARD_GAP = 6;
 
 /** The From and To cards with the flip button. `form` is the result of `useConvertForm`. */
-export function ConvertFields({ form, toAmount, isDisabled }) {
+export function ConvertFields({ form, quotedAmount, isDisabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
@@ -21,7 +22,11 @@ export function ConvertFields({ form, toAmount, isDisabled }) {
     value: form.values.fromAmount,
     onChangeValue: form.setFromAmount,
   });
-  const toAmountText = formatNumber(toAmount);
+  const estimatedAmount = useEstimatedAmount(form.values);
+  const toAmountText =
+    estimatedAmount && !quotedAmount
+      ? `≈ ${formatNumber(estimatedAmount)}`
+      : formatNumber(quotedAmount);
 
   return (
     <View>
@@ -69,7 +74,7 @@ export function ConvertFields({ form, toAmount, isDisabled }) {
           <AppText
             variant={variant}
             weight="bold"
-            color={toAmount ? 'text' : 'textMuted'}
+            color={quotedAmount ? 'text' : 'textMuted'}
             align="right"
           >
             {toAmountText}

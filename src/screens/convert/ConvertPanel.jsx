@@ -57,8 +57,8 @@ function ConvertForm(routePair) {
     >
       <ConvertFields
         form={form}
-        toAmount={flow.status === 'expired' ? undefined : flow.quote?.toAmount}
-        isDisabled={flow.isExecuting}
+        quotedAmount={flow.status === 'expired' ? undefined : flow.quote?.toAmount}
+        isDisabled={flow.status === 'submitted'}
       />
       {flow.quoteError && (
         <QuoteError error={flow.quoteError} pair={form.values} onUseAmount={handleUseAmount} />

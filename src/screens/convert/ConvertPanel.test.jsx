@@ -132,6 +132,15 @@ test('Confirm executes a new quote only after it is accepted', async () => {
   expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([{ quoteId: 'quote-2' }]);
 });
 
+test('Confirm stays in place while an expired quote has no replacement yet', async () => {
+  const { store } = await renderPanel();
+  await requestQuote();
+  await act(async () => store.dispatch(networkChanged(false)));
+  await returnFromBackground(11_000);
+  expect(await screen.findByText('This rate no longer applies')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
+});
+
 test('a quote that the server refuses as expired is replaced', async () => {
   await renderPanel({
     routes: { 'POST /convert/execute': createProblemResponse(422, 'quote_expired') },
@@ -170,6 +179,35 @@ test('after a lost reply, Retry repeats the same quote even past its deadline', 
   expect(fakeApi.listRequests('POST /convert/quote')).toHaveLength(1);
 });
 
+test('the form cannot be edited while the outcome of a conversion is unknown', async () => {
+  await renderPanel({
+    routes: { 'POST /convert/execute': createProblemResponse(503, 'service_unavailable') },
+  });
+  await requestQuote();
+  await pressButton('Confirm');
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByLabelText('Amount to convert')).toHaveProp('readOnly', true);
+  expect(screen.getByRole('button', { name: 'Swap From and To' })).toBeDisabled();
+});
+
+test('a rate-limited execution keeps its quote for Retry', async () => {
+  const { fakeApi } = await renderPanel({
+    routes: { 'POST /convert/execute': createProblemResponse(429, 'rate_limited') },
+  });
+  await requestQuote();
+  await pressButton('Confirm');
+  await screen.findByRole('button', { name: 'Retry' });
+  await returnFromBackground(30_000);
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  expect(fakeApi.listRequests('POST /convert/quote')).toHaveLength(1);
+});
+
+test('the amount to receive is estimated from the last price before there is a quote', async () => {
+  await renderPanel({ pair: { fromAsset: 'USDT', toAsset: 'BTC' } });
+  await enterAmount('32');
+  expect(await screen.findByText('≈ 0.0005')).toBeOnTheScreen();
+});
+
 test('editing the amount discards the quote', async () => {
   await renderPanel();
   await requestQuote();
@@ -200,7 +238,7 @@ test('an amount above the limit offers the largest amount that works', async () 
   const { fakeApi } = await renderPanel({
     routes: {
       'POST /convert/quote': createProblemResponse(422, 'convert_limit_exceeded', {
-        maxFromAmount: '62.5',
+        maxFromAmount: '62.51873',
       }),
     },
   });

@@ -1,3 +1,4 @@
+import { Decimal } from '@daric/trading-rules/decimal';
 import { getSpotSymbol } from '@daric/trading-rules/valuation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +8,22 @@ import { useMarket } from '../../hooks/useCatalog';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenMarket } from '../../hooks/useOpenMarket';
 
+// The exact limit moves with the price, so it could be refused by the time the trader taps it.
+const LIMIT_SIGNIFICANT_DIGITS = 3;
+
 function LimitCallout({ maxFromAmount, pair: { fromAsset, toAsset }, onUseAmount }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const openMarket = useOpenMarket();
   const isBuy = fromAsset === 'USDT';
   const market = useMarket(getSpotSymbol(isBuy ? toAsset : fromAsset));
-  const hasCapacity = maxFromAmount !== '0';
+  const offeredAmount = Decimal(maxFromAmount).prec(LIMIT_SIGNIFICANT_DIGITS, Decimal.roundDown);
+  const hasCapacity = offeredAmount.gt(0);
   return (
     <Callout
       message={
         hasCapacity
-          ? t('convert.limit.message', { amount: formatAmount(maxFromAmount, fromAsset) })
+          ? t('convert.limit.message', { amount: formatAmount(offeredAmount, fromAsset) })
           : t('apiErrors.convert_limit_exceeded')
       }
     >
@@ -26,7 +31,7 @@ function LimitCallout({ maxFromAmount, pair: { fromAsset, toAsset }, onUseAmount
         {hasCapacity && (
           <TextButton
             label={t('convert.limit.useMax')}
-            onPress={() => onUseAmount(maxFromAmount)}
+            onPress={() => onUseAmount(offeredAmount.toString())}
           />
         )}
         {market && (

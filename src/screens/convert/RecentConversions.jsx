@@ -4,46 +4,60 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useListConversionsQuery } from '../../api';
-import { AppText, TextButton } from '../../components';
+import { AppText, ListSkeleton, QueryContent, TextButton } from '../../components';
 import { ROUTES } from '../../navigation/routeNames';
 import { selectIsSignedIn } from '../../store/sessionSlice';
+import { GUTTER } from '../../theme';
 import { ConversionRow } from './ConversionRow';
+import { NoConversions } from './NoConversions';
 
 const ROW_COUNT = 3;
 
-/** The latest conversions. Renders nothing until the trader has one. */
+function renderConversions({ items }) {
+  return items.length === 0 ? (
+    <NoConversions />
+  ) : (
+    items.map((conversion) => <ConversionRow key={conversion.id} conversion={conversion} />)
+  );
+}
+
+/** The trader's latest conversions. Renders nothing for a visitor. */
 export const RecentConversions = memo(function RecentConversions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);
-  const { currentData } = useListConversionsQuery({ limit: ROW_COUNT }, { skip: !isSignedIn });
-  if (!currentData?.items.length) {
+  const query = useListConversionsQuery({ limit: ROW_COUNT }, { skip: !isSignedIn });
+  if (!isSignedIn) {
     return null;
   }
   return (
-    <View>
+    <View style={styles.section}>
       <View style={styles.header}>
         <AppText role="heading" variant="label">
           {t('convert.recent')}
         </AppText>
-        <TextButton
-          label={t('convert.seeAll')}
-          onPress={() => navigation.navigate(ROUTES.conversionHistory)}
-        />
+        {query.currentData?.items.length > 0 && (
+          <TextButton
+            label={t('convert.seeAll')}
+            onPress={() => navigation.navigate(ROUTES.conversionHistory)}
+          />
+        )}
       </View>
-      {currentData.items.map((conversion) => (
-        <ConversionRow key={conversion.id} conversion={conversion} style={styles.row} />
-      ))}
+      <QueryContent query={query} skeleton={<ListSkeleton rowCount={1} />} isCompact>
+        {renderConversions}
+      </QueryContent>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  // Rows and skeletons have their own gutter.
+  section: { marginHorizontal: -GUTTER },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginTop: 6,
+    paddingHorizontal: GUTTER,
   },
-  row: { paddingHorizontal: 0 },
 });

@@ -22,6 +22,10 @@ function useCanRequote() {
   return isFocused && !isOffline && !isLocked;
 }
 
+// A rate-limited retry does not reach the engine, so it tells nothing about the first attempt.
+const mayHaveExecuted = (error) =>
+  isOutcomeUnknown(error) || getErrorCode(error) === 'rate_limited';
+
 function getStatus({ liveQuote, expiredQuote, isSubmitted }) {
   if (isSubmitted) {
     return 'submitted';
@@ -56,7 +60,7 @@ export function useQuoteFlow(request) {
   );
   const isQuoteNew = useCountdown(requestedAtMs + DOUBLE_TAP_GUARD_MS) > 0;
   const isSubmitted =
-    execution.isLoading || (execution.isError && isOutcomeUnknown(execution.error));
+    execution.isLoading || (execution.isError && mayHaveExecuted(execution.error));
   const isRefusedAsExpired = getErrorCode(execution.error) === 'quote_expired';
   const hasExpired =
     liveQuote !== undefined && !isSubmitted && (remainingSeconds === 0 || isRefusedAsExpired);

@@ -1,15 +1,13 @@
 import { getTotalBalance } from '@daric/trading-rules/valuation';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components';
 import { AmountRow } from '../../components/AmountRow';
 import { CoinIcon } from '../../components/CoinIcon';
+import { useBalanceFormatters } from '../../hooks/useBalanceFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { ROUTES } from '../../navigation/routeNames';
 import { useAssetValue } from './useAssetValue';
-import { useBalanceFormatters } from './useBalanceFormatters';
-
-const MIN_UNSTACKED_SCREEN_WIDTH = 360;
 
 export function HoldingRow({ holding }) {
   const { t } = useTranslation();
@@ -18,7 +16,7 @@ export function HoldingRow({ holding }) {
   const { asset, name, available, locked } = holding;
   const total = getTotalBalance(holding);
   const value = useAssetValue(asset, total);
-  const isStacked = useWindowDimensions().width < MIN_UNSTACKED_SCREEN_WIDTH;
+  const isStacked = useIsNarrowScreen();
   return (
     <AmountRow
       variant="label"

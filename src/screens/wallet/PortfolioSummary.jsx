@@ -5,12 +5,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Skeleton, SkeletonBlock } from '../../components';
+import { useBalanceFormatters } from '../../hooks/useBalanceFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePreference } from '../../hooks/usePreference';
 import { getSignColor } from '../../utils/numberFormatters';
-import { useBalanceFormatters } from './useBalanceFormatters';
 import { usePortfolioValue } from './usePortfolioValue';
-import { ValueChart } from './ValueChart';
+import { ChartFallback, ValueChart } from './ValueChart';
 
 const VALUE_DECIMALS = 2;
 const SIGNED_VALUE = { decimals: VALUE_DECIMALS, isSigned: true };
@@ -86,7 +86,7 @@ function ValuationNotes({ valuation: { hasPositions, unrealisedPnl, unpricedAsse
 /** The live total value and, with `hasDetails`, today's change and the value chart. */
 export function PortfolioSummary({ hasDetails }) {
   const { t } = useTranslation();
-  const { valuation, isLoading } = usePortfolioValue();
+  const { valuation, query } = usePortfolioValue();
   return (
     <View style={styles.summary}>
       <View style={styles.labelRow}>
@@ -95,13 +95,14 @@ export function PortfolioSummary({ hasDetails }) {
         </AppText>
         <HideBalancesButton />
       </View>
-      {isLoading ? (
+      {query.isLoading ? (
         <Skeleton>
           <SkeletonBlock width={190} height={40} />
         </Skeleton>
       ) : (
         <TotalValue value={valuation?.totalValue} />
       )}
+      {hasDetails && !query.data && <ChartFallback query={query} />}
       {hasDetails && valuation && (
         <>
           <TodayChange change={valuation.change} />

@@ -1,10 +1,20 @@
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage, useListPortfolioSnapshotsQuery } from '../../api';
-import { AppText, ChipGroup, Skeleton, SkeletonBlock } from '../../components';
+import {
+  Card,
+  ChipGroup,
+  IconCircle,
+  ListRow,
+  Skeleton,
+  SkeletonBlock,
+  TextButton,
+} from '../../components';
 import { LineChart } from '../../components/charts/LineChart';
-import { useBalanceFormatters } from './useBalanceFormatters';
+import { useBalanceFormatters } from '../../hooks/useBalanceFormatters';
 
 const RANGES = ['1d', '1w', '1M', '1y'];
 const [DEFAULT_RANGE] = RANGES;
@@ -32,46 +42,69 @@ function SnapshotLine({ snapshots, liveValue }) {
   );
 }
 
-function ChartStatus({ query }) {
-  const { t } = useTranslation();
-  return query.isFetching ? (
-    <Skeleton>
-      <SkeletonBlock height={CHART_HEIGHT} />
-    </Skeleton>
-  ) : (
-    <View style={styles.message}>
-      <AppText variant="caption" color="textMuted" align="center">
-        {query.error ? getErrorMessage(t, query.error) : t('wallet.chart.empty')}
-      </AppText>
-    </View>
+/** A message in the chart's position. */
+function ChartNotice({ icon, tone, ...rowProps }) {
+  return (
+    <Card isOutlined style={styles.notice}>
+      <ListRow leading={<IconCircle icon={icon} tone={tone} />} {...rowProps} />
+    </Card>
   );
 }
 
-/** Draws the stored snapshots and then `liveValue`. A wallet without snapshots has no chart. */
+/** Stands in for the chart while `query` has no data: its error with Retry, or else a skeleton. */
+export function ChartFallback({ query }) {
+  const { t } = useTranslation();
+  return query.error && !query.isFetching ? (
+    <ChartNotice
+      icon={CircleAlert}
+      tone="sell"
+      label={t('errorState.title')}
+      description={getErrorMessage(t, query.error)}
+      accessory={<TextButton label={t('common.retry')} onPress={() => query.refetch()} />}
+    />
+  ) : (
+    <Skeleton>
+      <SkeletonBlock height={CHART_HEIGHT} />
+    </Skeleton>
+  );
+}
+
+function ChartContent({ query, liveValue }) {
+  const { t } = useTranslation();
+  const snapshots = query.currentData?.items;
+  if (!snapshots) {
+    return <ChartFallback query={query} />;
+  }
+  return snapshots.length > 0 ? (
+    <SnapshotLine snapshots={snapshots} liveValue={liveValue} />
+  ) : (
+    <ChartNotice
+      icon={ChartSpline}
+      label={t('wallet.chart.emptyTitle')}
+      description={t('wallet.chart.emptyDescription')}
+    />
+  );
+}
+
+/** Draws the stored snapshots and then `liveValue`. */
 export function ValueChart({ liveValue }) {
   const { t } = useTranslation();
   const [range, setRange] = useState(DEFAULT_RANGE);
   const query = useListPortfolioSnapshotsQuery({ range }, { pollingInterval: POLLING_INTERVAL_MS });
-  const snapshots = query.currentData?.items;
-  const hasSnapshots = snapshots?.length > 0;
-  if (!hasSnapshots && range === DEFAULT_RANGE) {
-    return null;
-  }
+  const isNewWallet = range === DEFAULT_RANGE && query.currentData?.items.length === 0;
   return (
     <>
-      {hasSnapshots ? (
-        <SnapshotLine snapshots={snapshots} liveValue={liveValue} />
-      ) : (
-        <ChartStatus query={query} />
+      <ChartContent query={query} liveValue={liveValue} />
+      {!isNewWallet && (
+        <ChipGroup
+          label={t('wallet.chart.range')}
+          options={RANGES.map((value) => ({ value, label: t(`wallet.chart.ranges.${value}`) }))}
+          value={range}
+          onChange={setRange}
+        />
       )}
-      <ChipGroup
-        label={t('wallet.chart.range')}
-        options={RANGES.map((value) => ({ value, label: t(`wallet.chart.ranges.${value}`) }))}
-        value={range}
-        onChange={setRange}
-      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ message: { height: CHART_HEIGHT, justifyContent: 'center' } });
+const styles = StyleSheet.create({ notice: { marginTop: 11, paddingVertical: 4 } });

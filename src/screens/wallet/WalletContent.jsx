@@ -25,10 +25,13 @@ const SECTIONS = ['assets', 'history'];
 
 const renderHolding = ({ item }) => <HoldingRow holding={item} />;
 
-function Overview({ isEmpty }) {
+function Overview({ balancesQuery: { currentData, isError } }) {
+  const isEmpty = currentData?.items.length === 0;
+  // The list shows this failure, and its Retry reloads the summary too.
+  const hasFailed = isError && !currentData;
   return (
     <View style={styles.overview}>
-      <PortfolioSummary hasDetails={!isEmpty} />
+      <PortfolioSummary hasDetails={!isEmpty && !hasFailed} />
       {!isEmpty && <FundingActions />}
       <PendingTransferCards />
     </View>
@@ -93,7 +96,10 @@ export function WalletContent() {
   const balancesQuery = useBalancesQuery();
   const balances = balancesQuery.currentData?.items;
   const holdings = useHoldings(balances, searchText ?? '');
-  const historyList = useHistoryList({ asset, category }, { skip: !isHistory });
+  const historyList = useHistoryList(
+    { asset, category },
+    { isFiltered: Boolean(asset ?? category), skip: !isHistory },
+  );
   const list = isHistory
     ? historyList
     : {
@@ -126,7 +132,7 @@ export function WalletContent() {
       ListHeaderComponent={
         <>
           {/* Without the overview, the search results stay above the keyboard. */}
-          {!isSearching && <Overview isEmpty={balances?.length === 0} />}
+          {!isSearching && <Overview balancesQuery={balancesQuery} />}
           <TextTabs
             options={SECTIONS.map((value) => ({ value, label: t(`wallet.sections.${value}`) }))}
             value={section}

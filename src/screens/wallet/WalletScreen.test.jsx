@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { createProblemResponse } from '../../../dev/fakes/createFakeApi';
 import {
   createList,
   createMarketState,
@@ -25,29 +26,41 @@ const FUNDING_ENTRY = {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function renderWallet({ balances = BALANCES, portfolio, snapshots = [], ...options } = {}) {
-  return renderWithProviders(<WalletScreen />, {
+const createPortfolio = (balances) => ({
+  balances,
+  positions: [],
+  openingValue: '0',
+  depositedValue: '0',
+  withdrawnValue: '0',
+});
+
+/** Resolves after the first requests, and the refetches that follow the socket's connection. */
+async function renderWallet({
+  balances = BALANCES,
+  portfolio,
+  snapshots = [],
+  routes,
+  ...options
+} = {}) {
+  const result = await renderWithProviders(<WalletScreen />, {
     preloadedState: createMarketState(),
     routes: {
       ...MARKET_ROUTES,
       'GET /balances': createList(balances),
-      'GET /portfolio': {
-        balances,
-        positions: [],
-        openingValue: '0',
-        depositedValue: '0',
-        withdrawnValue: '0',
-        ...portfolio,
-      },
+      'GET /portfolio': { ...createPortfolio(balances), ...portfolio },
       'GET /portfolio/snapshots': createList(snapshots),
       'GET /transfers': createList([]),
       'GET /ledger-entries': createList([FUNDING_ENTRY]),
+      ...routes,
     },
     ...options,
   });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return result;
 }
 
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const pressControl = async (role, name) =>
+  fireEventAsync.press(await screen.findByRole(role, { name }));
 
 const expectTotalValue = (text) =>
   waitFor(() => expect(screen.getByTestId('total-value')).toHaveTextContent(text));
@@ -91,11 +104,22 @@ test('the chart runs from the first snapshot to the live value', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a wallet without snapshots has no chart', async () => {
+test('a wallet without snapshots explains when its chart starts, and draws none', async () => {
   await renderWallet();
-  await expectTotalValue('1,640.00');
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(await screen.findByText('Your chart starts soon')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Total value chart/)).toBeNull();
+});
+
+test.each([
+  ['GET /portfolio', createPortfolio(BALANCES)],
+  ['GET /portfolio/snapshots', createList([])],
+])('Retry completes the summary after a failed %s', async (route, responseBody) => {
+  const { fakeApi } = await renderWallet({
+    routes: { [route]: createProblemResponse(500, 'internal_error') },
+  });
+  fakeApi.routes[route] = responseBody;
+  await pressControl('button', 'Retry');
+  expect(await screen.findByText('Your chart starts soon')).toBeOnTheScreen();
 });
 
 test('holdings are ordered by value', async () => {
@@ -113,6 +137,14 @@ test('hiding balances masks every amount', async () => {
   await pressControl('button', 'Hide balances');
   await expectTotalValue('••••');
   expect(screen.queryAllByText(/\d/)).toEqual([]);
+});
+
+test('hiding balances masks them in the coin picker too', async () => {
+  await renderWallet();
+  await pressControl('button', 'Hide balances');
+  await pressControl('tab', 'History');
+  await pressControl('button', 'All coins');
+  expect(await screen.findByRole('button', { name: /Bitcoin/ })).toHaveTextContent(/••••/);
 });
 
 test('search matches an asset by name', async () => {

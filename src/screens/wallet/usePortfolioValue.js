@@ -22,10 +22,11 @@ function valuePortfolio(portfolio, tickersBySymbol) {
 
 /** `valuation` is live and includes today's change. It is undefined until holdings and tickers load. */
 export function usePortfolioValue() {
-  const { data: portfolio, isLoading } = useGetPortfolioQuery({ since: getLocalMidnight() });
+  const query = useGetPortfolioQuery({ since: getLocalMidnight() });
+  const portfolio = query.data;
   const valuation = useSelector(
     (state) => portfolio && valuePortfolio(portfolio, selectTickersBySymbol(state)),
     isEqual,
   );
-  return { valuation, isLoading };
+  return { valuation, query };
 }

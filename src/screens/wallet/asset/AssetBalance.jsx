@@ -4,8 +4,8 @@ import { AppText, Card, DetailRow, QueryContent } from '../../../components';
 import { AmountHeading, ReceiptSkeleton } from '../../../components/AmountHeading';
 import { CoinIcon } from '../../../components/CoinIcon';
 import { useBalance, useBalancesQuery } from '../../../hooks/useBalance';
+import { useBalanceFormatters } from '../../../hooks/useBalanceFormatters';
 import { useAssetValue } from '../useAssetValue';
-import { useBalanceFormatters } from '../useBalanceFormatters';
 import { BalanceLocks } from './BalanceLocks';
 
 function LiveValue({ asset, amount }) {

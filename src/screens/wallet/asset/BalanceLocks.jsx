@@ -15,11 +15,11 @@ import {
   TextButton,
   Touchable,
 } from '../../../components';
+import { useBalanceFormatters } from '../../../hooks/useBalanceFormatters';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { HEIGHTS } from '../../../theme';
 import { formatPairName } from '../../../utils/formatPairName';
 import { openReference } from '../openReference';
-import { useBalanceFormatters } from '../useBalanceFormatters';
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -101,6 +101,12 @@ export function BalanceLocks({ asset }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 6 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: HEIGHTS.touchTarget,
+    paddingVertical: 6,
+  },
   texts: { flex: 1 },
 });

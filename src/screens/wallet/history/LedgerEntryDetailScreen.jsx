@@ -14,10 +14,10 @@ import {
   ScrollBody,
 } from '../../../components';
 import { AmountHeading, ReceiptSkeleton } from '../../../components/AmountHeading';
+import { useBalanceFormatters } from '../../../hooks/useBalanceFormatters';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { formatPairName } from '../../../utils/formatPairName';
 import { openReference } from '../openReference';
-import { useBalanceFormatters } from '../useBalanceFormatters';
 import { describeLedgerEntry } from './describeLedgerEntry';
 
 function LedgerEntryDetail({ entry }) {

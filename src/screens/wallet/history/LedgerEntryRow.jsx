@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components';
 import { AmountRow } from '../../../components/AmountRow';
+import { useBalanceFormatters } from '../../../hooks/useBalanceFormatters';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ROUTES } from '../../../navigation/routeNames';
-import { useBalanceFormatters } from '../useBalanceFormatters';
 import { describeLedgerEntry } from './describeLedgerEntry';
 
 export function LedgerEntryRow({ entry }) {

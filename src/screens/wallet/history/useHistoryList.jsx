@@ -8,18 +8,21 @@ const useLedgerEntryPages = createPagedQueryHook('listLedgerEntries');
 
 const renderEntry = ({ item }) => <LedgerEntryRow entry={item} />;
 
-/** Returns the PagedList props for the ledger entries that match `filters`: `{ asset, category }`. */
-export function useHistoryList(filters, queryOptions) {
+/**
+ * Returns the PagedList props for the ledger entries that match `filters`: `{ asset, category }`.
+ * `isFiltered` tells whether the trader has set a filter that they can clear.
+ */
+export function useHistoryList(filters, { isFiltered, skip }) {
   const { t } = useTranslation();
-  const query = useLedgerEntryPages(filters, queryOptions);
+  const query = useLedgerEntryPages(filters, { skip });
   return {
     query,
     renderItem: renderEntry,
     emptyState: (
       <EmptyState
         icon={ReceiptText}
-        title={filters.category ? t('wallet.history.noMatches') : t('wallet.history.empty')}
-        description={filters.category ? undefined : t('wallet.history.emptyDescription')}
+        title={isFiltered ? t('wallet.history.noMatches') : t('wallet.history.empty')}
+        description={isFiltered ? undefined : t('wallet.history.emptyDescription')}
         isCompact
       />
     ),

@@ -1,88 +1,66 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api';
 import {
   AppText,
   Callout,
+  ChipGroup,
   ErrorText,
-  Icon,
-  ListRow,
   OnlineButton,
   ScrollBody,
   TextField,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import {
-  getPresetDays,
-  parseCustomDays,
-  PERIOD_PRESETS,
-  toStatementPeriod,
-} from './statementPeriods';
+import { PERIOD_PRESETS } from './statementPeriods';
+import { useStatementForm } from './useStatementForm';
 
-const CUSTOM_FIELDS = ['firstDayText', 'lastDayText'];
+const MAX_DATE_LENGTH = 40;
 
-function PeriodOption({ period, days, isSelected, onSelect }) {
+/** Shows the date that the text was read as, or the reason why it could not be read. */
+function DateField({ form, field, isErrorVisible }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { date, error, candidates = [] } = form.results[field];
+  const [first, second] = candidates.map((candidate) => formatDate(candidate));
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      label={t(`wallet.statement.periods.${period}`)}
-      description={days && `${formatDate(days.firstDay)} – ${formatDate(days.lastDay)}`}
-      accessory={
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'accentText' : 'textMuted'}
-        />
+    <TextField
+      label={t(`wallet.statement.fields.${field}`)}
+      labelAccessory={
+        date && (
+          <AppText variant="footnote" color="textMuted">
+            {formatDate(date)}
+          </AppText>
+        )
       }
-      hasChevron={false}
-      onPress={() => onSelect(period)}
+      icon={CalendarDays}
+      placeholder={t('wallet.statement.datePlaceholder')}
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      maxLength={MAX_DATE_LENGTH}
+      value={form.texts[field]}
+      error={
+        error && isErrorVisible
+          ? t(`wallet.statement.errors.${error}`, { first, second })
+          : undefined
+      }
+      onChangeText={(text) => form.setText(field, text)}
     />
-  );
-}
-
-function CustomDayFields({ texts, errors, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.fields}>
-      {CUSTOM_FIELDS.map((field) => (
-        <TextField
-          key={field}
-          label={t(`wallet.statement.fields.${field}`)}
-          placeholder={t('wallet.statement.datePlaceholder')}
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-          maxLength={20}
-          value={texts[field]}
-          error={errors?.[field] && t(`wallet.statement.errors.${errors[field]}`)}
-          style={styles.field}
-          onChangeText={(text) => onChange({ ...texts, [field]: text })}
-        />
-      ))}
-    </View>
   );
 }
 
 /** Picks a period, and calls `onSubmit` with the body of POST /statements. */
 export function StatementForm({ account, isBusy, error, onSubmit }) {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState(PERIOD_PRESETS[0]);
-  const [customTexts, setCustomTexts] = useState({ firstDayText: '', lastDayText: '' });
+  const form = useStatementForm(account.createdAt);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const getDays = (preset) =>
-    getPresetDays(preset, { now: new Date(), accountCreatedAt: account.createdAt });
-  const isCustom = period === 'custom';
-  const days = isCustom ? parseCustomDays(customTexts) : getDays(period);
 
   function handleSubmit() {
     setHasSubmitted(true);
-    if (!days.errors) {
-      onSubmit(toStatementPeriod(days));
+    if (form.period) {
+      onSubmit(form.period);
     }
   }
 
@@ -96,31 +74,21 @@ export function StatementForm({ account, isBusy, error, onSubmit }) {
       }
     >
       <AppText color="textMuted">{t('wallet.statement.description')}</AppText>
-      <View role="radiogroup" aria-label={t('wallet.statement.period')}>
-        {PERIOD_PRESETS.map((preset) => (
-          <PeriodOption
-            key={preset}
-            period={preset}
-            days={getDays(preset)}
-            isSelected={preset === period}
-            onSelect={setPeriod}
-          />
-        ))}
-        <PeriodOption period="custom" isSelected={isCustom} onSelect={setPeriod} />
-      </View>
-      {isCustom && (
-        <CustomDayFields
-          texts={customTexts}
-          errors={hasSubmitted ? days.errors : undefined}
-          onChange={setCustomTexts}
-        />
-      )}
+      <ChipGroup
+        label={t('wallet.statement.period')}
+        options={PERIOD_PRESETS.map((value) => ({
+          value,
+          label: t(`wallet.statement.periods.${value}`),
+        }))}
+        value={form.preset}
+        style={styles.presets}
+        onChange={form.selectPreset}
+      />
+      <DateField form={form} field="firstDay" isErrorVisible={hasSubmitted} />
+      <DateField form={form} field="lastDay" isErrorVisible={hasSubmitted} />
       <Callout icon={Mail} message={t('wallet.statement.recipient', { email: account.email })} />
     </ScrollBody>
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: 12 },
-  field: { flex: 1 },
-});
+const styles = StyleSheet.create({ presets: { flexWrap: 'wrap', rowGap: 12 } });

@@ -1,6 +1,6 @@
-export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'allTime'];
+import { parseDateInput } from './dateInput';
 
-const DATE_PATTERN = /^(\d{4})(?:[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})|(\d{2})(\d{2}))$/;
+export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'allTime'];
 
 /** Returns the first and last local day of a preset, each as a Date at midnight. */
 export function getPresetDays(preset, { now, accountCreatedAt }) {
@@ -17,32 +17,17 @@ export function getPresetDays(preset, { now, accountCreatedAt }) {
   return { firstDay, lastDay };
 }
 
-/** Parses a year-first date as a local midnight, or returns null. Other orders are ambiguous. */
-export function parseDateInput(text) {
-  const match = text.normalize('NFKC').trim().match(DATE_PATTERN);
-  if (!match) {
-    return null;
+/** Returns the results of `parseDateInput` for both `texts`, with an error for an empty period. */
+export function parsePeriodInput(texts, { language, now }) {
+  const firstDay = parseDateInput(texts.firstDay, language);
+  const lastDay = parseDateInput(texts.lastDay, language);
+  if (firstDay.date > now) {
+    return { firstDay: { error: 'future_date' }, lastDay };
   }
-  const [year, month, day] = match.slice(1).filter(Boolean).map(Number);
-  const date = new Date(year, month - 1, day);
-  return date.getFullYear() === year && date.getMonth() === month - 1 ? date : null;
-}
-
-/** Parses a custom period. `errors` has a code for each invalid field, or is undefined. */
-export function parseCustomDays({ firstDayText, lastDayText }) {
-  const firstDay = parseDateInput(firstDayText);
-  const lastDay = parseDateInput(lastDayText);
-  if (!firstDay || !lastDay) {
-    return {
-      errors: {
-        firstDayText: firstDay ? undefined : 'invalid_date',
-        lastDayText: lastDay ? undefined : 'invalid_date',
-      },
-    };
+  if (lastDay.date < firstDay.date) {
+    return { firstDay, lastDay: { error: 'before_first_day' } };
   }
-  return lastDay < firstDay
-    ? { errors: { lastDayText: 'before_first_day' } }
-    : { firstDay, lastDay };
+  return { firstDay, lastDay };
 }
 
 /** Converts inclusive local days to the half-open interval of POST /statements. */

@@ -2,8 +2,8 @@ import { Decimal } from '@daric/trading-rules/decimal';
 import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import mapValues from 'lodash/mapValues';
 import { useMemo } from 'react';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePreference } from '../../hooks/usePreference';
+import { useFormatters } from './useFormatters';
+import { usePreference } from './usePreference';
 
 const MASK = '••••';
 const MIN_SHOWN_VALUE = '0.01';
