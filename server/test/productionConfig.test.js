@@ -16,6 +16,11 @@ test.each([
   [{ TRUSTED_PROXY_COUNT: '0' }, 'TLS is required'],
   [{ TLS_CERT_FILE: 'cert.pem' }, 'must be set together'],
   [{ PUBLIC_URL: 'http://api.daric.test' }, 'must use https'],
+  [{ SMTP_URL: undefined, MAIL_FROM: '' }, 'SMTP_URL is required; MAIL_FROM is required'],
+  [
+    { NATS_URL: 'user:password@host' },
+    /^NATS_URL: The value is not a URL with the scheme nats or tls$/,
+  ],
   [{ SECRET_KEY: 'short' }, 'at least 32 characters'],
   [{ DATABASE_URL: 'postgres://db.daric.test/daric?sslmode=disable' }, 'sslmode=verify-full'],
 ])('%j is refused', (overrides, expectedMessage) => {

@@ -1,11 +1,9 @@
 import { isTransientDatabaseError } from '../db/isTransientDatabaseError.js';
 import { ApiError } from './ApiError.js';
 
-// Statuses raised by the body parser and the OpenAPI validator.
+// Statuses raised by Express's router, body parsers and static file server.
 const CODES_BY_STATUS = {
-  400: 'invalid_request',
   404: 'not_found',
-  405: 'method_not_allowed',
   413: 'payload_too_large',
   415: 'unsupported_media_type',
 };
@@ -15,8 +13,12 @@ export function toApiError(error, logger, logFields) {
   if (error instanceof ApiError) {
     return error;
   }
-  if (error.status in CODES_BY_STATUS) {
-    return new ApiError(error.status, CODES_BY_STATUS[error.status], error.message);
+  if (error.status >= 400 && error.status < 500) {
+    return new ApiError(
+      error.status,
+      CODES_BY_STATUS[error.status] ?? 'invalid_request',
+      error.message,
+    );
   }
   if (isTransientDatabaseError(error)) {
     logger.warn({ err: error, ...logFields }, 'Database is unavailable');

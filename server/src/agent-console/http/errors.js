@@ -1,4 +1,5 @@
 import { ApiError } from '../../http/ApiError.js';
+import { toApiError } from '../../http/toApiError.js';
 
 /** A refusal whose `message` is written for staff. With `fieldName`, it appears at that field. */
 export class FormError extends ApiError {
@@ -14,6 +15,7 @@ const MESSAGES_BY_CODE = {
   code_resend_too_soon: 'We sent a code less than a minute ago. Use it, or wait and ask again.',
   deposit_not_held: 'This deposit has already been assigned.',
   engine_overloaded: 'The trading engine is busy. Submit the form again; it applies only once.',
+  internal_error: 'The server failed. Try again.',
   invalid_code: 'This code is wrong or has expired.',
   invalid_csrf_token: 'This form has expired. Go back, reload the page and try again.',
   invalid_email: 'Enter an e-mail address, such as name@example.com.',
@@ -22,7 +24,7 @@ const MESSAGES_BY_CODE = {
   not_found: 'There is nothing at this address. It may have been deleted.',
   rate_limited: 'Too many attempts. Wait a little and try again.',
   service_unavailable:
-    'The trading engine did not answer. Submit the form again; it applies only once.',
+    'The engine or the database did not answer. Try again; a form applies only once.',
   verification_not_pending: 'This verification has already been reviewed.',
   withdrawal_not_in_review: 'This withdrawal has already been reviewed or cancelled.',
 };
@@ -47,13 +49,9 @@ export function createErrorPageHandler({ logger, renderPage }) {
     if (response.headersSent) {
       return next(error);
     }
-    // The body parser and the router raise errors with a 4xx status.
-    const isRefusal = error instanceof ApiError || error.status < 500;
-    if (!isRefusal) {
-      logger.error({ err: error, method: request.method }, 'Console request failed');
-    }
-    const status = isRefusal ? error.status : 500;
-    const message = isRefusal ? describeRefusal(error).message : 'The server failed. Try again.';
+    const apiError = toApiError(error, logger, { method: request.method });
+    const { status } = apiError;
+    const { message } = describeRefusal(apiError);
     return renderPage(response.status(status), 'error', { status, message });
   };
 }

@@ -13,8 +13,8 @@ export function createPageRenderer(context) {
 
   return async function renderPage(response, pageName, pageData) {
     const { staff, originalUrl, query } = response.req;
-    // The sidebar queries the database, which may be the cause of a 500.
-    const hasSidebar = Boolean(staff) && response.statusCode !== 500;
+    // The sidebar queries the database, which may be the cause of a server error.
+    const hasSidebar = Boolean(staff) && !(pageName === 'error' && response.statusCode >= 500);
     const data = {
       ...viewHelpers,
       randomUUID,
