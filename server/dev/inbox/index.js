@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { normalizeEmail } from '@daric/trading-rules/credentials';
 import { buildList } from '../../src/http/pagination.js';
@@ -7,6 +6,12 @@ import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { createDevRouter } from '../createDevRouter.js';
 
 const MAX_EMAIL_COUNT = 1000;
+
+// mailparser is slow to import, and most test files receive no e-mail.
+async function parseEmailStream(stream) {
+  const { simpleParser } = await import('mailparser');
+  return simpleParser(stream);
+}
 
 function toEmail({ messageId, to, date, subject, text, html, attachments }) {
   return {
@@ -40,7 +45,7 @@ export async function startDevInbox({ config }) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      simpleParser(stream).then(storeEmail).then(callback, callback);
+      parseEmailStream(stream).then(storeEmail).then(callback, callback);
     },
   });
   const listener = smtpServer.listen(0, '127.0.0.1');

@@ -4,7 +4,13 @@ const toCamelCase = (name) => name.replace(/_([a-z0-9])/g, (_, letter) => letter
 export async function queryRows(db, query, values) {
   const { fields, rows } = await db.query(query, values);
   const keyPairs = fields.map(({ name }) => [toCamelCase(name), name]);
-  return rows.map((row) => Object.fromEntries(keyPairs.map(([key, column]) => [key, row[column]])));
+  return rows.map((row) => {
+    const renamedRow = {};
+    for (const [key, column] of keyPairs) {
+      renamedRow[key] = row[column];
+    }
+    return renamedRow;
+  });
 }
 
 /** Like `queryRows`, but returns the first row or null. */

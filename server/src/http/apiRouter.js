@@ -22,6 +22,12 @@ function toMiddleware(handler) {
   };
 }
 
+// The iOS URL cache would otherwise keep tokens and private responses on disk after sign-out.
+function forbidCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
 function createMethodRefusal(operations) {
   const allowedMethods = operations.map(({ method }) => method.toUpperCase()).join(', ');
   return ({ method }, response) => {
@@ -38,8 +44,6 @@ function createMethodRefusal(operations) {
 export function createApiRouter({ config, services, admissionControl, handlers }) {
   async function authenticateRequest(request, response, next) {
     request.session = await services.auth.authenticate(request.headers.authorization);
-    // The iOS URL cache would otherwise keep private responses on disk after sign-out.
-    response.setHeader('Cache-Control', 'no-store');
     next();
   }
 
@@ -47,6 +51,7 @@ export function createApiRouter({ config, services, admissionControl, handlers }
   function listMiddleware(operation) {
     const handler = handlers[operation.operationId];
     return [
+      ...(operation.isPublic && operation.method === 'get' ? [] : [forbidCaching]),
       ...(operation.isPublic ? [] : [authenticateRequest]),
       ...listBodyMiddleware(operation, admissionControl),
       createRequestValidator(operation),

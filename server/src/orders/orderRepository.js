@@ -84,17 +84,21 @@ export function findOrder(db, userId, orderId) {
 
 /** Lists up to `limit + 1` orders, newest first. `status` is `open` or `closed`. */
 export function listOrders(db, { userId, status, kind, symbol, positionId, cursor, limit }) {
-  // With `user_id = $1` the planner may scan the primary key backward through other users' orders.
+  // The sort key names the columns of the index that fits the filters. With `=` the planner would
+  // drop them from the key, and might then filter a scan of a wider index or of the primary key.
   return queryRows(
     db,
     `SELECT ${orderTable.publicColumns} FROM orders
      WHERE user_id = ANY(ARRAY[$1::uuid])
        AND ($2::text IS NULL OR (${IS_OPEN}) = ($2 = 'open'))
-       AND ($3::text IS NULL OR kind = $3)
-       AND ($4::text IS NULL OR symbol = $4)
+       AND ($3::text IS NULL OR kind BETWEEN $3 AND $3)
+       AND ($4::text IS NULL OR symbol BETWEEN $4 AND $4)
        AND ($5::bigint IS NULL OR position_id = $5)
        AND ($6::bigint IS NULL OR id < $6)
-     ORDER BY user_id DESC, id DESC LIMIT $7`,
+     ORDER BY user_id DESC,
+       CASE WHEN $2 = 'open' THEN NULL WHEN $4 IS NOT NULL THEN symbol WHEN $3 IS NOT NULL THEN kind END DESC,
+       id DESC
+     LIMIT $7`,
     [userId, status, kind, symbol, positionId, cursor, limit + 1],
   );
 }

@@ -82,3 +82,10 @@ test("GET /health/live accepts the cache-busting parameter of a phone's probe", 
   const response = await createApi({ getLiveness() {} }).get('/health/live?_=1799526000000');
   expect(response.status).toBe(204);
 });
+
+test.each([
+  ['get', '/orders'],
+  ['post', '/auth/verify'],
+])('the response to %s %s may not be cached', async (method, path) => {
+  await api[method](path).expect('Cache-Control', 'no-store');
+});

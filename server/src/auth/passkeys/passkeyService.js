@@ -1,9 +1,3 @@
-import {
-  generateAuthenticationOptions,
-  generateRegistrationOptions,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
-} from '@simplewebauthn/server';
 import { runTransaction } from '../../db/queries.js';
 import { ApiError } from '../../http/ApiError.js';
 import { PASSKEY_SIGN_IN_LIMIT } from '../authRateLimits.js';
@@ -17,6 +11,9 @@ import {
   recordPasskeyUse,
 } from './passkeyRepository.js';
 import { getRelyingParty } from './relyingParty.js';
+
+// Loaded on first use, because it is the slowest import of the server.
+const importWebAuthn = () => import('@simplewebauthn/server');
 
 const CHALLENGE_TTL_MS = 5 * 60 * 1000;
 const MAX_PASSKEY_COUNT = 20;
@@ -62,6 +59,7 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
         );
       }
       const user = await services.accounts.findUser(session.userId);
+      const { generateRegistrationOptions } = await importWebAuthn();
       const options = await generateRegistrationOptions({
         rpName: 'Daric',
         rpID: relyingParty.id,
@@ -77,6 +75,7 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
     },
 
     async registerPasskey(session, credential) {
+      const { verifyRegistrationResponse } = await importWebAuthn();
       const { registrationInfo } = await verifyCeremony(verifyRegistrationResponse, {
         sessionId: session.id,
         response: credential,
@@ -99,6 +98,7 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
 
     async createAssertionOptions({ address }) {
       await services.rateLimits.consumeRateLimit(PASSKEY_SIGN_IN_LIMIT, { address });
+      const { generateAuthenticationOptions } = await importWebAuthn();
       const options = await generateAuthenticationOptions({
         rpID: relyingParty.id,
         timeout: CHALLENGE_TTL_MS,
@@ -113,6 +113,7 @@ export function createPasskeyService({ config, pool, clock, services }, { pins, 
       if (!passkey) {
         throw createInvalidPasskeyError('its id is not registered');
       }
+      const { verifyAuthenticationResponse } = await importWebAuthn();
       const { authenticationInfo } = await verifyCeremony(verifyAuthenticationResponse, {
         sessionId: null,
         response: credential,

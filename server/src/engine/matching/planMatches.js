@@ -25,11 +25,8 @@ export const createFillLimits = (batch, market, takerOrder) =>
 /** Returns the worst price that `order` accepts, or null for any price. */
 function getLimitPrice(order, bestPrice) {
   const { market, kind, origin, side, price, protectionPrice, lockPrice, quoteQty } = order;
-  if (price || origin === 'liquidation') {
+  if (price || origin === 'liquidation' || !bestPrice) {
     return price;
-  }
-  if (!bestPrice) {
-    return null;
   }
   const isBoundByLock = kind === 'spot' && side === 'buy' && !quoteQty;
   const bounds = [
