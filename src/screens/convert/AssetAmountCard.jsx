@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   AppText,
   Card,
@@ -14,24 +14,16 @@ import {
 import { AssetSheet } from '../../components/AssetSheet';
 import { CoinIcon } from '../../components/CoinIcon';
 import { useBalance } from '../../hooks/useBalance';
+import { useFittingFontSize } from '../../hooks/useFittingFontSize';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createStylesHook, HEIGHTS, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme';
+import { createStylesHook, HEIGHTS, TEXT_VARIANTS } from '../../theme';
 
 const AMOUNT_VARIANTS = ['largeTitle', 'title', 'headline', 'body', 'micro'];
-const DIGIT_WIDTH_EM = 0.66;
+const MAX_FONT_SIZE = TEXT_VARIANTS[AMOUNT_VARIANTS[0]].fontSize;
 
-/** Returns the largest text variant in which `characterCount` digits fit the measured width. */
-function useFittingVariant(characterCount) {
-  const [width, setWidth] = useState(Infinity);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const maxFontSize = width / (characterCount * DIGIT_WIDTH_EM * fontScale);
-  return {
-    variant:
-      AMOUNT_VARIANTS.find((variant) => TEXT_VARIANTS[variant].fontSize <= maxFontSize) ??
-      AMOUNT_VARIANTS.at(-1),
-    onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width),
-  };
-}
+const findFittingVariant = (fontSize) =>
+  AMOUNT_VARIANTS.find((variant) => TEXT_VARIANTS[variant].fontSize <= fontSize) ??
+  AMOUNT_VARIANTS.at(-1);
 
 /**
  * One side of a conversion: its asset picker, its available balance and its amount.
@@ -54,7 +46,7 @@ export function AssetAmountCard({
   const fieldStyles = useFieldStyles();
   const { formatQty } = useFormatters();
   const { available } = useBalance(asset);
-  const { variant, onLayout } = useFittingVariant(amountLength);
+  const [fontSize, onLayout] = useFittingFontSize(amountLength, MAX_FONT_SIZE);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
@@ -89,7 +81,7 @@ export function AssetAmountCard({
           <Icon icon={ChevronDown} size={16} />
         </Touchable>
         <View style={styles.amount} onLayout={onLayout}>
-          {renderAmount(variant)}
+          {renderAmount(findFittingVariant(fontSize))}
         </View>
       </View>
       <ErrorText message={error} style={styles.error} />

@@ -13,7 +13,7 @@ const FLIP_BUTTON_SIZE = 46;
 const CARD_GAP = 6;
 
 /** The From and To cards with the flip button. `form` is the result of `useConvertForm`. */
-export function ConvertFields({ form, quotedAmount, isDisabled }) {
+export function ConvertFields({ form, quotedAmount, isSubmitted }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
@@ -22,6 +22,8 @@ export function ConvertFields({ form, quotedAmount, isDisabled }) {
     value: form.values.fromAmount,
     onChangeValue: form.setFromAmount,
   });
+  // A submitted conversion can debit the balance before its reply arrives.
+  const amountError = isSubmitted ? undefined : (inputError ?? form.amountError);
   const estimatedAmount = useEstimatedAmount(form.values);
   const toAmountText =
     estimatedAmount && !quotedAmount
@@ -35,9 +37,9 @@ export function ConvertFields({ form, quotedAmount, isDisabled }) {
         sheetTitle={t('convert.fromSheetTitle')}
         asset={form.values.fromAsset}
         amountLength={inputProps.value.length}
-        error={inputError ?? form.amountError}
+        error={amountError}
         isFocused={isFocused}
-        isDisabled={isDisabled}
+        isDisabled={isSubmitted}
         onChangeAsset={form.setFromAsset}
         onMax={form.setFromAmount}
         renderAmount={(variant) => (
@@ -46,7 +48,7 @@ export function ConvertFields({ form, quotedAmount, isDisabled }) {
             placeholder="0"
             variant={variant}
             weight="bold"
-            readOnly={isDisabled}
+            readOnly={isSubmitted}
             style={styles.input}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -59,7 +61,7 @@ export function ConvertFields({ form, quotedAmount, isDisabled }) {
         size={18}
         color="onPrimary"
         label={t('convert.flip')}
-        disabled={isDisabled}
+        disabled={isSubmitted}
         style={styles.flipButton}
         onPress={form.flipPair}
       />
@@ -68,7 +70,7 @@ export function ConvertFields({ form, quotedAmount, isDisabled }) {
         sheetTitle={t('convert.toSheetTitle')}
         asset={form.values.toAsset}
         amountLength={toAmountText.length}
-        isDisabled={isDisabled}
+        isDisabled={isSubmitted}
         onChangeAsset={form.setToAsset}
         renderAmount={(variant) => (
           <AppText

@@ -58,7 +58,7 @@ function ConvertForm(routePair) {
       <ConvertFields
         form={form}
         quotedAmount={flow.status === 'expired' ? undefined : flow.quote?.toAmount}
-        isDisabled={flow.status === 'submitted'}
+        isSubmitted={flow.status === 'submitted'}
       />
       {flow.quoteError && (
         <QuoteError error={flow.quoteError} pair={form.values} onUseAmount={handleUseAmount} />
@@ -72,7 +72,7 @@ function ConvertForm(routePair) {
       ) : (
         <ConvertBenefits />
       )}
-      <RecentConversions />
+      <RecentConversions isHiddenWhenEmpty={Boolean(flow.quote)} />
     </ScrollBody>
   );
 }

@@ -8,6 +8,9 @@ import { networkChanged } from '../../store/connectionSlice';
 import { ConvertPanel } from './ConvertPanel';
 
 const SERVER_TIME_MS = Date.parse('2026-03-31T09:41:00Z');
+const LOST_REPLY_ROUTES = {
+  'POST /convert/execute': createProblemResponse(503, 'service_unavailable'),
+};
 
 beforeEach(() => jest.useFakeTimers({ now: SERVER_TIME_MS }));
 afterEach(() => jest.useRealTimers());
@@ -163,9 +166,7 @@ test('an unfocused screen requests no new quote', async () => {
 });
 
 test('after a lost reply, Retry repeats the same quote even past its deadline', async () => {
-  const { fakeApi } = await renderPanel({
-    routes: { 'POST /convert/execute': createProblemResponse(503, 'service_unavailable') },
-  });
+  const { fakeApi } = await renderPanel({ routes: LOST_REPLY_ROUTES });
   await requestQuote();
   await pressButton('Confirm');
   await screen.findByRole('button', { name: 'Retry' });
@@ -180,14 +181,21 @@ test('after a lost reply, Retry repeats the same quote even past its deadline', 
 });
 
 test('the form cannot be edited while the outcome of a conversion is unknown', async () => {
-  await renderPanel({
-    routes: { 'POST /convert/execute': createProblemResponse(503, 'service_unavailable') },
-  });
+  await renderPanel({ routes: LOST_REPLY_ROUTES });
   await requestQuote();
   await pressButton('Confirm');
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByLabelText('Amount to convert')).toHaveProp('readOnly', true);
   expect(screen.getByRole('button', { name: 'Swap From and To' })).toBeDisabled();
+});
+
+test('a balance that the submitted conversion spent is not reported as too low', async () => {
+  const { fakeApi } = await renderPanel({ routes: LOST_REPLY_ROUTES });
+  await requestQuote();
+  fakeApi.routes['GET /balances'] = createList([{ asset: 'XRP', available: '16', locked: '0' }]);
+  await pressButton('Confirm');
+  await screen.findByText('Available 16');
+  expect(screen.queryByText("You don't have enough USDT.")).toBeNull();
 });
 
 test('a rate-limited execution keeps its quote for Retry', async () => {

@@ -22,12 +22,13 @@ function renderConversions({ items }) {
 }
 
 /** The trader's latest conversions. Renders nothing for a visitor. */
-export const RecentConversions = memo(function RecentConversions() {
+export const RecentConversions = memo(function RecentConversions({ isHiddenWhenEmpty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useSelector(selectIsSignedIn);
   const query = useListConversionsQuery({ limit: ROW_COUNT }, { skip: !isSignedIn });
-  if (!isSignedIn) {
+  const hasConversions = query.currentData?.items.length > 0;
+  if (!isSignedIn || (isHiddenWhenEmpty && !hasConversions)) {
     return null;
   }
   return (
@@ -36,7 +37,7 @@ export const RecentConversions = memo(function RecentConversions() {
         <AppText role="heading" variant="label">
           {t('convert.recent')}
         </AppText>
-        {query.currentData?.items.length > 0 && (
+        {hasConversions && (
           <TextButton
             label={t('convert.seeAll')}
             onPress={() => navigation.navigate(ROUTES.conversionHistory)}
