@@ -5,13 +5,15 @@ export const TRANSFER_COLUMNS = `
   transfers.id, account_id AS user_id, type, asset, network, address, memo, amount, fee, tx_hash, status,
   failure_reason, confirmations, required_confirmations, is_awaiting_review, transfers.created_at, sent_at, finished_at`;
 
+// With `account_id = $1`, PostgreSQL drops that sort key and can scan the primary key backward.
 export function listTransfers(db, { accountId, type = null, status, cursor = null, limit }) {
   return queryRows(
     db,
     `SELECT ${TRANSFER_COLUMNS} FROM transfers
-     WHERE account_id = $1 AND ($2::text IS NULL OR type = $2) AND ($3::bigint IS NULL OR id < $3)
+     WHERE account_id = ANY(ARRAY[$1::uuid])
+       AND ($2::text IS NULL OR type = $2) AND ($3::bigint IS NULL OR id < $3)
        AND (NOT $4 OR status IN ('pending', 'confirming'))
-     ORDER BY id DESC LIMIT $5`,
+     ORDER BY account_id DESC, id DESC LIMIT $5`,
     [accountId, type, cursor, status === 'unfinished', limit + 1],
   );
 }

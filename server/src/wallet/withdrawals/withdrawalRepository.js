@@ -66,11 +66,15 @@ export function updateWithdrawalProgress(client, { id, txHash, confirmations }) 
   );
 }
 
+// With `account_id = $1`, PostgreSQL drops that sort key and can scan the primary key backward.
 export function listRecentAddresses(db, { accountId, asset }) {
   return queryRows(
     db,
     `SELECT network, address, memo, max(created_at) AS last_used_at
-     FROM (SELECT * FROM transfers WHERE account_id = $1 AND type = 'withdrawal' ORDER BY id DESC LIMIT $3) AS recent
+     FROM (
+       SELECT * FROM transfers WHERE account_id = ANY(ARRAY[$1::uuid]) AND type = 'withdrawal'
+       ORDER BY account_id DESC, id DESC LIMIT $3
+     ) AS recent
      WHERE status = 'completed' AND network IN (SELECT network FROM asset_networks WHERE asset = $2)
      GROUP BY network, address, memo ORDER BY last_used_at DESC LIMIT $4`,
     [accountId, asset, RECENT_WITHDRAWAL_COUNT, MAX_RECENT_ADDRESS_COUNT],
