@@ -1,6 +1,6 @@
 import { getMin, ZERO } from '@daric/trading-rules/decimal';
 import { createFill } from '@daric/trading-rules/fillEstimate';
-import { calculateAffordableQty } from '@daric/trading-rules/notional';
+import { calculateAffordableQty, QUOTE_ASSET } from '@daric/trading-rules/notional';
 import { getOppositeSide } from '@daric/trading-rules/orders';
 import { getPositionSide } from '@daric/trading-rules/positions';
 import { createProviderParty } from '../engine/matching/trades.js';
@@ -11,12 +11,14 @@ import {
 } from '../futures/positionLifecycle.js';
 import { executeSpotTrade } from '../orders/spotTrades.js';
 
+const getAvailable = (market, asset) => market.marketMakerAccount.getBalance(asset).available;
+
 /** Returns the part of `qty` that the market maker's balances let it trade with the pool. */
-function limitHedgeQty({ marketMakerAccount, base, quote }, { side, price, qty, stepSize }) {
+function limitHedgeQty(market, { side, price, qty, stepSize }) {
   if (side === 'sell') {
-    return getMin(qty, marketMakerAccount.getBalance(base).available);
+    return getMin(qty, getAvailable(market, market.base));
   }
-  const amount = marketMakerAccount.getBalance(quote).available;
+  const amount = getAvailable(market, QUOTE_ASSET);
   return price.times(qty).lte(amount) ? qty : calculateAffordableQty({ amount, price, stepSize });
 }
 
@@ -36,37 +38,45 @@ function hedgeFill(batch, market, futuresSide, futuresQty) {
       return;
     }
     const { price } = level;
-    const qty = limitHedgeQty(market, {
-      side,
-      price,
-      qty: getMin(level.qty, unhedgedQty),
-      stepSize,
-    });
-    if (qty.eq(ZERO)) {
+    const requiredQty = getMin(level.qty, unhedgedQty);
+    const qty = limitHedgeQty(market, { side, price, qty: requiredQty, stepSize });
+    if (qty.gt(ZERO)) {
+      executeSpotTrade(batch, spotMarket, {
+        maker: createProviderParty(spotMarket, futuresSide),
+        taker: createProviderParty(market, side),
+        fill: createFill(price, qty),
+      });
+    }
+    // A dust balance buys a qty whose cost rounds down to zero, so it would never run out.
+    if (qty.lt(requiredQty)) {
       return;
     }
-    executeSpotTrade(batch, spotMarket, {
-      maker: createProviderParty(spotMarket, futuresSide),
-      taker: createProviderParty(market, side),
-      fill: createFill(price, qty),
-    });
     unhedgedQty = unhedgedQty.minus(qty);
+  }
+}
+
+/** The market maker is never liquidated, and pays a loss beyond its margin from its balance. */
+function offsetPosition(batch, position, fill) {
+  if (position) {
+    reducePosition(batch, position, fill, {
+      extraCollateral: getAvailable(position.market, QUOTE_ASSET),
+    });
   }
 }
 
 /** Hedges a fill of the market maker, offsets its opposite position, and opens the rest at 1x. */
 export function settleMarketMakerFill(batch, market, side, fill) {
-  const { providerAccountId: userId, marketMakerAccount } = market;
-  const quoteBalance = marketMakerAccount.getBalance(market.quote);
-  hedgeFill(batch, market, side, fill.qty);
-
+  const userId = market.providerAccountId;
   const oppositePosition = market.positions.find(userId, getPositionSide(getOppositeSide(side)));
   const closingFill = createFill(fill.price, getMin(fill.qty, oppositePosition?.qty ?? ZERO));
-  if (oppositePosition) {
-    // It is never liquidated, and pays a loss beyond its margin from the proceeds of the hedge.
-    reducePosition(batch, oppositePosition, closingFill, {
-      extraCollateral: quoteBalance.available,
-    });
+
+  // The step that brings in the quote asset comes first, and pays for the other.
+  if (side === 'buy') {
+    hedgeFill(batch, market, side, fill.qty);
+    offsetPosition(batch, oppositePosition, closingFill);
+  } else {
+    offsetPosition(batch, oppositePosition, closingFill);
+    hedgeFill(batch, market, side, fill.qty);
   }
 
   if (fill.qty.gt(closingFill.qty)) {
@@ -75,7 +85,7 @@ export function settleMarketMakerFill(batch, market, side, fill) {
     increasePosition(batch, position, {
       qty: fill.qty.minus(closingFill.qty),
       entryValue,
-      margin: getMin(entryValue, quoteBalance.available),
+      margin: getMin(entryValue, getAvailable(market, QUOTE_ASSET)),
     });
   }
 }

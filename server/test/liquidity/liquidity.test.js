@@ -25,6 +25,18 @@ async function getMarketMakerBalance(asset) {
 const listMarketMakerPositions = (symbol) =>
   listPositions(getServer().pool, { userId: MARKET_MAKER_ID, status: 'open', symbol, limit: 10 });
 
+async function reduceMarketMakerUsdt(targetBalance) {
+  await execute('transferFunds', {
+    fromAccountId: MARKET_MAKER_ID,
+    toAccountId: SYSTEM_ACCOUNT_IDS.external,
+    asset: 'USDT',
+    amount: Decimal(await getMarketMakerBalance('USDT'))
+      .minus(targetBalance)
+      .toString(),
+    type: 'allocation',
+  });
+}
+
 describe('spot pool', () => {
   test('quotes the grid around its initial price', async () => {
     const { spotSymbol } = await createFixture();
@@ -135,15 +147,7 @@ describe('futures market maker', () => {
 
   test('offers only what its USDT can both hedge and margin', async () => {
     const { symbol } = await createFixture();
-    await execute('transferFunds', {
-      fromAccountId: MARKET_MAKER_ID,
-      toAccountId: SYSTEM_ACCOUNT_IDS.external,
-      asset: 'USDT',
-      amount: Decimal(await getMarketMakerBalance('USDT'))
-        .minus('64012.8')
-        .toString(),
-      type: 'allocation',
-    });
+    await reduceMarketMakerUsdt('64012.8');
 
     expect((await getBook(getServer(), symbol)).asks).toEqual([['64012.8', '0.5']]);
   });
@@ -160,6 +164,36 @@ describe('futures market maker', () => {
       exitPrice: position.bankruptcyPrice,
     });
     expect(await getMarketMakerBalance(base)).toBe('39062.5');
+  });
+
+  test('buys its hedge back with the margin that auto-deleveraging releases', async () => {
+    const { base, createTrader, movePrice } = await createFixture({ gridSpacing: '0.01' });
+    const trader = await createTrader('10000');
+    await trader.placeSell({ qty: '1', leverage: 20 });
+    await reduceMarketMakerUsdt('0');
+    const hedgedBase = await getMarketMakerBalance(base);
+
+    await movePrice('68000');
+
+    const repurchasedQty = Decimal(await getMarketMakerBalance(base)).minus(hedgedBase);
+    expect(repurchasedQty.toNumber()).toBeGreaterThan(0.95);
+  });
+
+  test('ends a hedge when its balance buys only a qty whose cost rounds to zero', async () => {
+    const { createTrader, movePrice } = await createFixture({
+      price: '0.3',
+      tickSize: '0.0001',
+      stepSize: '0.00000001',
+      gridSpacing: '0.01',
+      poolValue: '300000',
+    });
+    const trader = await createTrader('100');
+    await trader.placeSell({ qty: '1000', leverage: 20 });
+    await reduceMarketMakerUsdt('0.00000001');
+
+    await movePrice('0.4');
+
+    expect(await trader.listOpenPositions()).toEqual([]);
   });
 
   test('pays a loss beyond its margin in full', async () => {
