@@ -45,6 +45,10 @@ export class FuturesFillLimits {
     return this.#closedQtyByPositionId.get(positionId) ?? ZERO;
   }
 
+  #addClosedQty(order, qty) {
+    this.#closedQtyByPositionId.set(order.positionId, this.#getClosedQty(order).plus(qty));
+  }
+
   #getAvailable(accountId) {
     return this.#batch.ledger.getBalance(accountId, QUOTE_ASSET).available;
   }
@@ -63,6 +67,13 @@ export class FuturesFillLimits {
     return order.positionId
       ? getMin(remainingQty, this.#getPosition(order).qty.minus(this.#getClosedQty(order)))
       : remainingQty;
+  }
+
+  /** Returns the fillable qty of a closing order, and withholds it from the position's next one. */
+  reserveClosingQty(order) {
+    const qty = this.getFillableQty(order);
+    this.#addClosedQty(order, qty);
+    return qty;
   }
 
   limitMakerFill(order) {
@@ -127,10 +138,7 @@ export class FuturesFillLimits {
       this.#plannedCost = this.#plannedCost.plus(this.#calculateOpeningCost(price, qty));
     }
     if (makerOrder?.positionId) {
-      this.#closedQtyByPositionId.set(
-        makerOrder.positionId,
-        this.#getClosedQty(makerOrder).plus(qty),
-      );
+      this.#addClosedQty(makerOrder, qty);
     }
   }
 }

@@ -1,6 +1,7 @@
 import { runTransaction } from '../db/queries.js';
 import { startPeriodicTask } from '../jobs/startPeriodicTask.js';
 import { LIQUIDATION_MAILS_JOB } from './LiquidationMails.js';
+import { createMarkPriceTask } from './markPriceTask.js';
 import { createPositionHandlers } from './positionRoutes.js';
 import { createPositionService } from './positionService.js';
 
@@ -9,7 +10,7 @@ const MARK_SAMPLE_INTERVAL_MS = 1000;
 export function createFuturesFeature(context) {
   const { pool, logger, services } = context;
   const service = createPositionService(context);
-  const sampleMarkPrices = () => services.engine.execute('sampleMarkPrices');
+  const sampleMarkPrices = createMarkPriceTask(context);
   let stopSampling;
 
   function enqueueMails({ mails }) {

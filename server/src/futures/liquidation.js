@@ -1,7 +1,8 @@
-import { getMin } from '@daric/trading-rules/decimal';
+import { getMax, getMin } from '@daric/trading-rules/decimal';
 import { createFill } from '@daric/trading-rules/fillEstimate';
 import { hasReachedLossPrice } from '@daric/trading-rules/liquidation';
-import { calculateReturnOnMargin, getClosingSide } from '@daric/trading-rules/positions';
+import { QUOTE_UNIT } from '@daric/trading-rules/margin';
+import { calculatePnl, getClosingSide } from '@daric/trading-rules/positions';
 import { executeMatches } from '../engine/matching/executeOrder.js';
 import { planMatches } from '../engine/matching/planMatches.js';
 import { runDueOrders } from '../engine/matching/settleMarket.js';
@@ -11,6 +12,10 @@ import { settleClosingFill } from './futuresTrades.js';
 import { LiquidationMails } from './LiquidationMails.js';
 import { buildClosingOrder } from './positionExits.js';
 import { isMarketMakerPosition } from './PositionIndex.js';
+
+/** Returns the return on margin. A profit on a margin that funding has used up scores highest. */
+const calculateDeleveragingScore = (position, markPrice) =>
+  calculatePnl(position, markPrice).div(getMax(position.margin, QUOTE_UNIT));
 
 /** The liquidations that one mark price causes in one market. */
 class LiquidationPass {
@@ -30,7 +35,10 @@ class LiquidationPass {
     const { positions, prices } = this.#market;
     return positions
       .listSide(side)
-      .map((position) => ({ position, score: calculateReturnOnMargin(position, prices.markPrice) }))
+      .map((position) => ({
+        position,
+        score: calculateDeleveragingScore(position, prices.markPrice),
+      }))
       .sort((first, second) => first.score.cmp(second.score))
       .map(({ position }) => position);
   }

@@ -71,10 +71,10 @@ function applyMarkPrice(batch, market) {
   updateMarginCalls(batch, market);
 }
 
-/** Samples every index price, and carries out what the resulting mark prices trigger. */
+/** Samples the index price of `symbol`, by default of every market, and applies the mark price. */
 export const sampleMarkPrices = {
-  async apply(batch) {
-    const markets = batch.state.listMarkets('futures');
+  async apply(batch, { symbol } = {}) {
+    const markets = symbol ? [batch.state.getMarket(symbol)] : batch.state.listMarkets('futures');
     markets.forEach(({ prices, spotMarket }) => prices.addSample(getMidPrice(spotMarket)));
     const activeMarkets = markets.filter(({ isOpen, prices }) => isOpen && prices.markPrice);
 

@@ -60,14 +60,15 @@ export function findPosition(db, userId, positionId) {
 
 /** Lists up to `limit + 1` positions, newest first. The status `closed` includes `liquidated`. */
 export function listPositions(db, { userId, status, symbol, cursor, limit }) {
+  // With `user_id = $1` the planner may scan the primary key backward through other traders' rows.
   return queryRows(
     db,
     `SELECT ${positionTable.publicColumns} FROM positions
-     WHERE user_id = $1
+     WHERE user_id = ANY(ARRAY[$1::uuid])
        AND ($2::text IS NULL OR status = $2 OR ($2 = 'closed' AND status = 'liquidated'))
        AND ($3::text IS NULL OR symbol = $3)
        AND ($4::bigint IS NULL OR id < $4)
-     ORDER BY id DESC LIMIT $5`,
+     ORDER BY user_id DESC, id DESC LIMIT $5`,
     [userId, status, symbol, cursor, limit + 1],
   );
 }

@@ -74,3 +74,15 @@ test('a position pays at most its margin, and the receiver is paid in full', asy
   expect(await trader.listOpenPositions()).toMatchObject([{ funding: '-32', margin: '0' }]);
   expect(await counterparty.listOpenPositions()).toMatchObject([{ funding: '40' }]);
 });
+
+test('a profitable position whose margin funding has used up is deleveraged first', async () => {
+  const { trader, createTrader, openPosition, setMarkPrice } = await createFixture();
+  const position = await openPosition({ leverage: 200 });
+  await setMarkPrice('100000');
+  await advanceClock(40 * FUNDING_INTERVAL_MS);
+  await openPosition({ owner: await createTrader('1000'), side: 'short', price: '100000' });
+
+  await setMarkPrice('110000');
+
+  expect(await trader.getPosition(position)).toMatchObject({ closeReason: 'auto_deleveraging' });
+});

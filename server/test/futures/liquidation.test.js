@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { listOpenAlerts } from '../../src/alerts/alertRepository.js';
 import { waitForEmail } from '../support/emails.js';
 import {
   createFuturesFixture,
   getSystemTotal,
   setInsuranceFund,
+  updateMarkPrices,
 } from '../support/futuresFixture.js';
 import { getOrder, listItems } from '../support/trading.js';
 import { registerTradingServer } from '../support/tradingFixture.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const getServer = registerTradingServer();
 const createFixture = () => createFuturesFixture(getServer());
@@ -77,6 +79,30 @@ test('liquidation pauses while the spot book has one side', async () => {
   expect(await trader.listOpenPositions()).toHaveLength(1);
 });
 
+test('margin added during a halt prevents the liquidation on resuming', async () => {
+  const { execute } = getServer().services.engine;
+  const { symbol, trader, openPosition, setMarkPrice } = await createFixture();
+  const position = await openPosition();
+  await execute('setMarketStatus', { symbol, status: 'halted' });
+  await setMarkPrice('60500');
+
+  await trader.updatePosition(position, { targetMargin: '500' });
+  await execute('setMarketStatus', { symbol, status: 'open' });
+  await updateMarkPrices(getServer());
+
+  expect(await trader.getPosition(position)).toMatchObject({ status: 'open' });
+});
+
+test("a frozen account's position is liquidated", async () => {
+  const { trader, openPosition, setMarkPrice } = await createFixture();
+  const position = await openPosition();
+  await getServer().services.accounts.setFrozen({ userId: trader.userId, isFrozen: true });
+
+  await setMarkPrice('60960');
+
+  expect(await trader.getPosition(position)).toMatchObject({ status: 'liquidated' });
+});
+
 test('a position is still liquidated after a restart', async () => {
   const { trader, openPosition, setMarkPrice } = await createFixture();
   const position = await openPosition();
@@ -101,6 +127,46 @@ test('the liquidated and the deleveraged trader each get an e-mail', async () =>
   );
   expect(liquidationMail.text).toContain('fell to 60500 USDT');
   expect(deleveragingMail.text).toContain('at 60800 USDT');
+});
+
+describe('a market whose liquidation cannot be stored', () => {
+  const listAlertKeys = async () => (await listOpenAlerts(getServer().pool)).map(({ key }) => key);
+
+  /** Returns the symbol of a market in which a due liquidation fails until the test ends. */
+  async function createFailingMarket() {
+    const { pool, logger } = getServer();
+    const { symbol, openPosition, setIndexPrice } = await createFixture();
+    await openPosition();
+    const errorLogSpy = vi.spyOn(logger, 'error').mockReturnValue();
+    await pool.query(
+      `ALTER TABLE positions ADD CONSTRAINT fault CHECK (symbol <> '${symbol}' OR status = 'open')`,
+    );
+    onTestFinished(async () => {
+      await pool.query('ALTER TABLE positions DROP CONSTRAINT fault');
+      await waitUntil(async () => (await listAlertKeys()).length === 0);
+      errorLogSpy.mockRestore();
+    });
+    await setIndexPrice('60000');
+    await waitUntil(async () => (await listAlertKeys()).length > 0);
+    return symbol;
+  }
+
+  test('raises an alert that names it', async () => {
+    const symbol = await createFailingMarket();
+
+    expect(await listAlertKeys()).toEqual([`mark_price:${symbol}`]);
+  });
+
+  test('does not stall the liquidations of another market', async () => {
+    const { trader, openPosition, setIndexPrice } = await createFixture();
+    const position = await openPosition();
+    await createFailingMarket();
+
+    await setIndexPrice('60000');
+    await waitUntil(async () => (await trader.listOpenPositions()).length === 0);
+
+    expect(await trader.getPosition(position)).toMatchObject({ status: 'liquidated' });
+  });
 });
 
 describe('insurance fund', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createFuturesFixture } from '../support/futuresFixture.js';
-import { expectProblem, listItems } from '../support/trading.js';
+import { expectProblem, getBook, listItems } from '../support/trading.js';
 import { registerTradingServer } from '../support/tradingFixture.js';
 
 const getServer = registerTradingServer();
@@ -81,6 +81,19 @@ describe('closing', () => {
       { filledQty: '0', cancelReason: 'position_closed' },
       { filledQty: '0.03', cancelReason: 'position_closed' },
       { filledQty: '0.07', status: 'filled' },
+    ]);
+  });
+
+  test('the book shows no more of the resting orders than the position can fill', async () => {
+    const { symbol, trader, openPosition } = await createFixture();
+    const { id: positionId } = await openPosition();
+    await trader.placeSell({ positionId, price: '65000', qty: '0.07' });
+    await trader.placeSell({ positionId, price: '65100', qty: '1000' });
+    await trader.placeSell({ positionId, price: '65200', qty: '1000' });
+
+    expect((await getBook(getServer(), symbol)).asks).toEqual([
+      ['65000', '0.07'],
+      ['65100', '0.03'],
     ]);
   });
 

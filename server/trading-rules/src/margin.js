@@ -9,8 +9,10 @@ export const HIGH_LEVERAGE_THRESHOLD = 50;
 /** The trader is notified when a position's margin ratio passes this fraction. */
 export const MARGIN_CALL_RATIO = Decimal('0.8');
 
+/** The smallest amount of the quote asset. */
+export const QUOTE_UNIT = Decimal(10).pow(-QUOTE_PRECISION);
+
 const ONE = Decimal(1);
-const QUOTE_UNIT = Decimal(10).pow(-QUOTE_PRECISION);
 
 export const isValidLeverage = (leverage, { maxLeverage }) =>
   Number.isInteger(leverage) && leverage >= 1 && leverage <= maxLeverage;

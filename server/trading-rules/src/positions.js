@@ -13,9 +13,9 @@ export function calculatePnl({ side, qty, entryValue }, price) {
   return side === 'long' ? exitValue.minus(entryValue) : Decimal(entryValue).minus(exitValue);
 }
 
-/** Returns the PnL at `price` as a fraction of the margin. */
+/** Returns the PnL at `price` as a fraction of the margin, or null if the margin is zero. */
 export const calculateReturnOnMargin = (position, price) =>
-  ZERO.eq(position.margin) ? ZERO : calculatePnl(position, price).div(position.margin);
+  ZERO.eq(position.margin) ? null : calculatePnl(position, price).div(position.margin);
 
 /** Returns the part of `position` that closing `qty` removes, with its shares rounded down. */
 export function calculateClosedShare(position, qty) {

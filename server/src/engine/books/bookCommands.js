@@ -1,11 +1,24 @@
+import { isZero } from '@daric/trading-rules/decimal';
+import { FuturesFillLimits } from '../../futures/FuturesFillLimits.js';
 import { iterateOffers } from '../matching/offers.js';
 import { runDueOrders } from '../matching/settleMarket.js';
 
 const DEFAULT_DEPTH = 50;
 
-function listLevels(market, side, depth) {
+/** Yields the offers of one side, with a position's closing orders limited to its qty in total. */
+function* iterateFillableOffers(batch, market, side) {
+  const limits = new FuturesFillLimits(batch);
+  for (const { price, qty, order } of iterateOffers(market, side)) {
+    const fillableQty = order?.positionId ? limits.reserveClosingQty(order) : qty;
+    if (!isZero(fillableQty)) {
+      yield { price, qty: fillableQty };
+    }
+  }
+}
+
+function listLevels(offers, depth) {
   const levels = [];
-  for (const { price, qty } of iterateOffers(market, side)) {
+  for (const { price, qty } of offers) {
     const lastLevel = levels.at(-1);
     if (lastLevel?.price.eq(price)) {
       lastLevel.qty = lastLevel.qty.plus(qty);
@@ -23,8 +36,8 @@ function createBookSnapshot(batch, market, depth = DEFAULT_DEPTH) {
   runDueOrders(batch, market);
   return {
     symbol: market.symbol,
-    bids: listLevels(market, 'buy', depth),
-    asks: listLevels(market, 'sell', depth),
+    bids: listLevels(iterateFillableOffers(batch, market, 'buy'), depth),
+    asks: listLevels(iterateFillableOffers(batch, market, 'sell'), depth),
   };
 }
 
