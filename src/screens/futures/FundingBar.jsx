@@ -42,6 +42,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
     paddingHorizontal: GUTTER,
-    paddingBottom: 4,
   },
 });

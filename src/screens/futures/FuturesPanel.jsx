@@ -10,10 +10,11 @@ import { FundingBar } from './FundingBar';
 import { FuturesActivity } from './FuturesActivity';
 import { FuturesConfirmationSheet } from './FuturesConfirmationSheet';
 import { FuturesOrderFields } from './FuturesOrderFields';
-import { LeverageSheet, useNeedsRiskAcknowledgement } from './LeverageSheet';
+import { LeverageSheet } from './LeverageSheet';
 import { useFuturesOrderForm } from './useFuturesOrderForm';
+import { useNeedsRiskAcknowledgement } from './useNeedsRiskAcknowledgement';
 
-const CHART_HEIGHT = 44;
+const CHART_HEIGHT = 40;
 const MIN_BOOK_LEVEL_COUNT = 8;
 const BOOK_LEVELS_PER_FIELD = 1.4;
 

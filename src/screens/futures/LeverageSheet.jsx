@@ -15,16 +15,10 @@ import {
   ErrorText,
 } from '../../components';
 import { FieldGroup } from '../../components/order-form/FieldGroup';
-import { useAccount } from '../../hooks/useAccount';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 import { LeverageField } from './LeverageField';
 import { LiquidationHistory } from './LiquidationHistory';
-
-/** A visitor is asked after signing in, when they submit their first order above the threshold. */
-export function useNeedsRiskAcknowledgement(leverage) {
-  const { account } = useAccount();
-  return leverage > HIGH_LEVERAGE_THRESHOLD && account?.leverageRiskAcceptedAt === null;
-}
+import { useNeedsRiskAcknowledgement } from './useNeedsRiskAcknowledgement';
 
 function RiskCallout({ leverage }) {
   const { t } = useTranslation();
@@ -94,7 +88,7 @@ export function LeverageSheet({
             ) : (
               <RiskCallout leverage={leverage} />
             )}
-            {needsAcknowledgement && !isFixed && (
+            {needsAcknowledgement && (
               <Checkbox
                 label={t('futures.leverage.acknowledge')}
                 isChecked={isRiskChecked}
@@ -138,4 +132,4 @@ export function LeverageSheet({
 }
 
 // The height includes the checkbox, so that the slider does not move during a drag past the threshold.
-const styles = StyleSheet.create({ risk: { minHeight: 100, gap: 14 } });
+const styles = StyleSheet.create({ risk: { justifyContent: 'center', minHeight: 100, gap: 14 } });

@@ -1,3 +1,4 @@
+import { getOpenTimeMs, MINUTES_BY_INTERVAL } from '@daric/trading-rules/candleIntervals';
 import { Decimal } from '@daric/trading-rules/decimal';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,12 @@ import { AppText, Card, QueryContent, Skeleton, SkeletonBlock } from '../../comp
 import { createStylesHook, RADII } from '../../theme';
 
 const DAY_COUNT = 30;
+
+/** Drops the candle that was unfinished at `fetchTimeMs`, which would understate the risk. */
+function selectFinishedCandles(candles, fetchTimeMs) {
+  const dayStartMs = getOpenTimeMs(fetchTimeMs, MINUTES_BY_INTERVAL['1d']);
+  return candles.filter(({ openTime }) => Date.parse(openTime) < dayStartMs).slice(0, DAY_COUNT);
+}
 
 /** Tests whether the price moved against `side` by `liquidationMove` from the candle's open. */
 function isLiquidationDay({ open, high, low }, side, liquidationMove) {
@@ -51,7 +58,7 @@ function HistoryCard({ candles, side, leverage, liquidationMove }) {
 
 /** Shows on which recent days a position opened at the day's start would have been liquidated. */
 export function LiquidationHistory({ symbol, ...cardProps }) {
-  const query = useListCandlesQuery({ symbol, interval: '1d', limit: DAY_COUNT });
+  const query = useListCandlesQuery({ symbol, interval: '1d', limit: DAY_COUNT + 1 });
   return (
     <QueryContent
       query={query}
@@ -62,7 +69,12 @@ export function LiquidationHistory({ symbol, ...cardProps }) {
         </Skeleton>
       }
     >
-      {({ items }) => <HistoryCard candles={items} {...cardProps} />}
+      {({ items }) => (
+        <HistoryCard
+          candles={selectFinishedCandles(items, query.fulfilledTimeStamp)}
+          {...cardProps}
+        />
+      )}
     </QueryContent>
   );
 }

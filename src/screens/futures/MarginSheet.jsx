@@ -1,4 +1,4 @@
-import { Decimal, roundDown } from '@daric/trading-rules/decimal';
+import { Decimal, roundDown, roundHalfUp } from '@daric/trading-rules/decimal';
 import { calculateLiquidationPrice } from '@daric/trading-rules/liquidation';
 import { calculateRemovableMargin } from '@daric/trading-rules/margin';
 import { QUOTE_PRECISION } from '@daric/trading-rules/notional';
@@ -11,6 +11,7 @@ import { isPositive } from '../../components/order-form/orderInput';
 import { Note } from '../../components/order-form/OrderNotes';
 import { SaveSheet } from '../../components/order-form/SaveSheet';
 import { useBalance } from '../../hooks/useBalance';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useTickerField } from '../../hooks/useMarketData';
 import { useMarketFormatters } from '../../hooks/useMarketFormatters';
 import { getMarginRatioColor, measurePosition } from './measurePosition';
@@ -21,15 +22,16 @@ const DIRECTIONS = ['add', 'remove'];
 /** Compares `position` with `nextPosition`, which is null until a valid amount is entered. */
 function MarginPreview({ market, position, nextPosition, markPrice }) {
   const { t } = useTranslation();
-  const { formatEstimate, formatPrice, formatRate } = useMarketFormatters(market.symbol);
+  const { formatQty } = useFormatters();
+  const { formatPrice, formatRate } = useMarketFormatters(market.symbol);
   const getMarginRatio = (subject) => measurePosition(subject, markPrice, market).marginRatio;
   const formatChange = (formatFigure) =>
     [position, nextPosition].filter(Boolean).map(formatFigure).join(' → ');
   return (
     <Card>
       <DetailRow
-        label={t('futures.margin.title')}
-        value={formatChange((subject) => formatEstimate(subject.margin))}
+        label={t('futures.position.margin', { asset: market.quote })}
+        value={formatChange((subject) => formatQty(roundHalfUp(subject.margin, 2), market.quote))}
       />
       <DetailRow
         label={t('futures.marginRatio')}
@@ -45,6 +47,18 @@ function MarginPreview({ market, position, nextPosition, markPrice }) {
   );
 }
 
+/**
+ * Returns the position that the entered amount applies to. It follows fills and funding, but not the
+ * sheet's own request, so that a retry after a lost reply sends the same `targetMargin`.
+ */
+function useInitialPosition(position, [, { originalArgs }]) {
+  const [initialPosition, setInitialPosition] = useState(position);
+  if (position !== initialPosition && position.margin !== originalArgs?.body.targetMargin) {
+    setInitialPosition(position);
+  }
+  return initialPosition;
+}
+
 export function MarginSheet({ market, position, onClose }) {
   const { t } = useTranslation();
   const { formatQuoteAmount } = useMarketFormatters(market.symbol);
@@ -52,8 +66,8 @@ export function MarginSheet({ market, position, onClose }) {
   const markPrice = useTickerField(market.symbol, 'markPrice');
   const [direction, setDirection] = useState('add');
   const [enteredAmount, setEnteredAmount] = useState('');
-  // A fixed starting point keeps `targetMargin` the same on a retry after a lost reply.
-  const [initialPosition] = useState(position);
+  const mutation = useUpdatePositionMutation();
+  const initialPosition = useInitialPosition(position, mutation);
 
   const isAdding = direction === 'add';
   const amount = roundDown(enteredAmount || 0, QUOTE_PRECISION);
@@ -78,7 +92,7 @@ export function MarginSheet({ market, position, onClose }) {
     <SaveSheet
       title={t('futures.margin.title')}
       titleAccessory={<PositionTag position={position} />}
-      mutation={useUpdatePositionMutation()}
+      mutation={mutation}
       request={isValid ? { id: position.id, body: { targetMargin } } : null}
       saveLabel={t(`futures.margin.submit.${direction}`)}
       savedMessage={t(`futures.margin.saved.${direction}`)}

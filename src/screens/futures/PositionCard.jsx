@@ -117,11 +117,12 @@ export const PositionCard = memo(function PositionCard({ position, onSelectActio
   const getButtonProps = (action) => ({
     size: 'small',
     style: styles.action,
-    isDisabled: market?.status !== 'open',
+    // During a halt the trader can still prepare for the price at which trading resumes.
+    isDisabled: action === 'close' ? market?.status !== 'open' : !market,
     onPress: guardAction(() => onSelectAction({ action, position, market })),
   });
   return (
-    <View style={[recordStyles.row, recordStyles.separated]}>
+    <View style={[recordStyles.row, recordStyles.separated, styles.card]}>
       <PositionFigures position={position} market={market} />
       <View style={styles.actions}>
         <Button
@@ -141,7 +142,8 @@ export const PositionCard = memo(function PositionCard({ position, onSelectActio
 });
 
 const styles = StyleSheet.create({
-  figures: { gap: 8 },
+  card: { gap: 6, paddingTop: 8 },
+  figures: { gap: 5 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   pnl: { flexGrow: 1 },
   ratioBar: { flexGrow: 1, minWidth: 48 },

@@ -1,4 +1,4 @@
-import { Decimal, getMax } from '@daric/trading-rules/decimal';
+import { Decimal, getMax, getMin } from '@daric/trading-rules/decimal';
 import { calculateFuturesFee } from '@daric/trading-rules/fees';
 import { hasReachedLossPrice } from '@daric/trading-rules/liquidation';
 import { calculateClosedShare, calculatePnl } from '@daric/trading-rules/positions';
@@ -19,17 +19,21 @@ function findQtyViolation({ market, position, qty }) {
     : null;
 }
 
+const isTriggerBeyondLiquidation = ({ side, liqPrice }, { triggerPrice }) =>
+  Boolean(triggerPrice) && hasReachedLossPrice(side, triggerPrice, liqPrice);
+
+/** The loss and the fee together are at most the closed share of the margin. */
 function estimateClosing({ market, position, pricing, qty }) {
   const execution = estimateExecution({ market, pricing, qty });
   const closedShare = calculateClosedShare(position, execution.qty);
-  const pnl = calculatePnl(closedShare, execution.averagePrice);
-  const fee = calculateFuturesFee({ notional: execution.quoteQty, isMaker: execution.isMaker });
-  return {
-    execution,
-    pnl,
-    fee,
-    returnedAmount: getMax(closedShare.margin.plus(pnl).minus(fee), 0),
-  };
+  const minPnl = closedShare.margin.neg();
+  const pnl = isTriggerBeyondLiquidation(position, pricing.terms)
+    ? minPnl
+    : getMax(calculatePnl(closedShare, execution.averagePrice), minPnl);
+  const proceeds = closedShare.margin.plus(pnl);
+  const fullFee = calculateFuturesFee({ notional: execution.quoteQty, isMaker: execution.isMaker });
+  const fee = getMin(fullFee, proceeds);
+  return { execution, pnl, fee, returnedAmount: proceeds.minus(fee) };
 }
 
 /** Derives an order that closes `position`. It needs no balance and has no minimum notional. */
@@ -45,9 +49,7 @@ export function planClosingOrder({ market, position, size, pricing }) {
     violation,
     qty: qty ?? '',
     percent: size.unit === 'percent' ? size.value : calculateSliderPercent(qty, position.qty),
-    isTriggerBeyondLiquidation:
-      Boolean(terms.triggerPrice) &&
-      hasReachedLossPrice(position.side, terms.triggerPrice, position.liqPrice),
+    isTriggerBeyondLiquidation: isTriggerBeyondLiquidation(position, terms),
     estimate: isValid ? estimateClosing({ market, position, pricing, qty }) : null,
     request: isValid ? { ...terms, qty, positionId: position.id } : null,
   };

@@ -4,10 +4,10 @@ import { getPositionSide } from '@daric/trading-rules/positions';
 import { useState } from 'react';
 import { useOrderDraft } from '../../components/order-form/useOrderDraft';
 import { useBalance } from '../../hooks/useBalance';
-import { useTickerField } from '../../hooks/useMarketData';
 import { usePreference } from '../../hooks/usePreference';
 import { useOpenOrders, useOpenPositions } from '../../hooks/useTradingQueries';
 import { planFuturesOrder } from './planFuturesOrder';
+import { usePositionLimit } from './usePositionLimit';
 
 const DEFAULT_LEVERAGE = 10;
 
@@ -18,8 +18,7 @@ export function useFuturesOrderForm(market) {
   const { symbol } = market;
   const { draft, actions, pricing } = useOrderDraft(market);
   const { available } = useBalance(market.quote);
-  const maxPositionNotional =
-    useTickerField(symbol, 'maxPositionNotional') ?? market.maxPositionNotional;
+  const maxPositionNotional = usePositionLimit(market);
   const [leverageBySymbol, setLeverageBySymbol] = usePreference('leverageBySymbol');
   // Null while the TP / SL box is unchecked.
   const [exitPrices, setExitPrices] = useState(null);
