@@ -1,7 +1,6 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, openTab, test } from '../support/fixtures.js';
 import {
-  captureAtBothWidths,
   enterLeverage,
   getButton,
   getInput,
@@ -37,12 +36,12 @@ test('futures order form', async ({ page, server, signInTrader }) => {
   await getInput(page, 'Quantity (BTC)').fill('0.185');
   await expect(getButton(page, 'Close')).toBeVisible();
   await expect(getButton(page, 'Dismiss')).toBeHidden();
-  await captureAtBothWidths(page, 'futures-market');
+  await captureScreen(page, 'futures-market');
 
   await clearRiskAcknowledgement(server.context, trader.userId);
   await enterLeverage(page, '100');
   await page.getByRole('checkbox', { name: 'I understand the risk' }).click();
-  await captureAtBothWidths(page, 'futures-leverage-high');
+  await captureScreen(page, 'futures-leverage-high');
   await getInput(page, 'Leverage multiple').fill('20');
   await captureScreen(page, 'futures-leverage');
   await getButton(page, 'Use 20x').click();
@@ -51,7 +50,7 @@ test('futures order form', async ({ page, server, signInTrader }) => {
   await page.getByRole('checkbox', { name: 'TP / SL' }).click();
   await getInput(page, 'Take-profit').fill(await getScaledPrice(trader.api, 'BTCUSDT', 1.05));
   await getInput(page, 'Stop-loss').fill(await getScaledPrice(trader.api, 'BTCUSDT', 0.93));
-  await captureAtBothWidths(page, 'futures-tp-sl');
+  await captureScreen(page, 'futures-tp-sl');
   await selectOrderOption(page, 'Market');
   await getInput(page, 'Stop-loss').fill(await getScaledPrice(trader.api, 'BTCUSDT', 0.97));
   await getButton(page, 'Open long').click();
@@ -67,17 +66,52 @@ test('position sheets', async ({ page, signInTrader }) => {
   await openTab(page, 'Futures');
   await getButton(page, 'Margin').click();
   await getInput(page, 'Amount').fill('250');
-  await captureAtBothWidths(page, 'futures-margin');
+  await captureScreen(page, 'futures-margin');
   await getButton(page, 'Add margin').click();
 
   await getButton(page, 'TP / SL').click();
   await getInput(page, 'Trailing stop (%)').fill('2');
+  await expect(page.getByText('Margin added')).toBeHidden();
   await captureScreen(page, 'futures-exit-prices');
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Close').click();
+  await expect(page.getByText('Position updated')).toBeHidden();
   await captureScreen(page, 'futures-close');
   await page.getByRole('radio', { name: 'Stop-limit' }).click();
   await getInput(page, 'Trigger (USDT)').fill(await getScaledPrice(trader.api, 'ETHUSDT', 1.02));
-  await captureAtBothWidths(page, 'futures-close-stop');
+  await captureScreen(page, 'futures-close-stop');
+});
+
+test('futures without a position', async ({ page, signInTrader }) => {
+  await signInTrader(FUNDED_USER);
+  await openTab(page, 'Futures');
+  await page.getByRole('radio', { name: 'Short' }).click();
+  await getInput(page, 'Quantity (BTC)').fill('5');
+  await expect(page.getByText(/^The largest position is/)).toBeVisible();
+  await captureScreen(page, 'futures-above-limit');
+});
+
+test('halted futures market', async ({ page, server, signInTrader }) => {
+  const setStatus = (status) =>
+    server.context.services.engine.execute('setMarketStatus', { symbol: 'BTCUSDT', status });
+  const trader = await signInTrader(FUNDED_USER);
+  await placeOrder(trader, {
+    symbol: 'BTCUSDT',
+    side: 'buy',
+    type: 'market',
+    qty: '0.1',
+    leverage: 20,
+  });
+  await setStatus('halted');
+  try {
+    await openTab(page, 'Futures');
+    await expect(getButton(page, 'Trading is paused')).toBeVisible();
+    await getButton(page, 'Close').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'futures-halted');
+    await enterLeverage(page, '10');
+    await captureScreen(page, 'futures-leverage-fixed');
+  } finally {
+    await setStatus('open');
+  }
 });

@@ -9,6 +9,13 @@ export const getInput = (scope, name) => scope.getByRole('textbox', { name, exac
 export const placeOrder = (trader, order) =>
   trader.api.post('/orders', { clientOrderId: randomUUID(), ...order });
 
+export async function getBalance(trader, asset) {
+  const { items } = await trader.api.get('/balances');
+  return items.find((balance) => balance.asset === asset);
+}
+
+export const getNewestItem = async (trader, path) => (await trader.api.get(path)).items[0];
+
 /** Returns the best bid of `symbol` times `factor`, as a whole number in a string. */
 export async function getScaledPrice(api, symbol, factor) {
   const { bids } = await api.get(`/markets/${symbol}/book`);
