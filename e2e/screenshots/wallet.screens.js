@@ -83,6 +83,8 @@ test('wallet', async ({ page, server }) => {
   await page.getByLabel('Last day').fill('03/05/2026');
   await clickButton(page, 'Send statement');
   await captureState(page, 'This could be', 'statement-invalid-date');
+  await clickButton(page, 'Period: Custom dates');
+  await captureState(page, 'Last year', 'statement-period-sheet');
   await page.getByRole('radio', { name: 'All time' }).click();
   await clickButton(page, 'Send statement');
   await captureState(page, 'Your statement is on its way', 'statement-sent');

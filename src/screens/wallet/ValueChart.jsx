@@ -63,7 +63,7 @@ export function ChartFallback({ query }) {
       accessory={<TextButton label={t('common.retry')} onPress={() => query.refetch()} />}
     />
   ) : (
-    <Skeleton>
+    <Skeleton style={styles.skeleton}>
       <SkeletonBlock height={CHART_HEIGHT} />
     </Skeleton>
   );
@@ -107,4 +107,7 @@ export function ValueChart({ liveValue }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginTop: 11, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  notice: { marginTop: 11, paddingVertical: 4 },
+  skeleton: { marginTop: 11 },
+});

@@ -5,18 +5,21 @@ import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useAssets } from '../../hooks/useCatalog';
 import { selectRankingTickersBySymbol } from '../../store/marketDataSlice';
-import { filterBySearchText } from '../../utils/searchText';
+import { filterBySearchText, normalizeSearchText } from '../../utils/searchText';
 
-const sortByValue = (holdings, tickersBySymbol) =>
+export const sortHoldings = (holdings, searchText, tickersBySymbol) =>
   orderBy(
     holdings,
-    (holding) =>
-      calculateAssetValue(holding.asset, getTotalBalance(holding), tickersBySymbol)?.toNumber() ??
-      0,
-    'desc',
+    [
+      ({ asset }) => normalizeSearchText(asset) === normalizeSearchText(searchText),
+      (holding) =>
+        calculateAssetValue(holding.asset, getTotalBalance(holding), tickersBySymbol)?.toNumber() ??
+        0,
+    ],
+    ['desc', 'desc'],
   );
 
-/** Returns the `balances` that match `searchText`, with their asset's name, most valuable first. */
+/** Returns the `balances` that match `searchText`, with their names: an exact symbol, then by value. */
 export function useHoldings(balances, searchText) {
   const assets = useAssets().currentData;
   const holdings = useMemo(() => {
@@ -31,7 +34,7 @@ export function useHoldings(balances, searchText) {
 
   // A tick re-renders the caller only when it changes the order.
   return useSelector(
-    (state) => sortByValue(holdings, selectRankingTickersBySymbol(state)),
+    (state) => sortHoldings(holdings, searchText, selectRankingTickersBySymbol(state)),
     shallowEqual,
   );
 }

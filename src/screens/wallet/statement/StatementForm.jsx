@@ -2,15 +2,15 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api';
 import {
   AppText,
   Callout,
-  ChipGroup,
   ErrorText,
   OnlineButton,
+  OptionSheet,
   ScrollBody,
+  SelectField,
   TextField,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -18,6 +18,29 @@ import { PERIOD_PRESETS } from './statementPeriods';
 import { useStatementForm } from './useStatementForm';
 
 const MAX_DATE_LENGTH = 40;
+
+function PresetField({ value, onChange }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const getLabel = (preset) => t(`wallet.statement.periods.${preset}`);
+  return (
+    <>
+      <SelectField
+        label={t('wallet.statement.period')}
+        value={getLabel(value)}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={t('wallet.statement.period')}
+        options={PERIOD_PRESETS.map((preset) => ({ value: preset, label: getLabel(preset) }))}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
 
 /** Shows the date that the text was read as, or the reason why it could not be read. */
 function DateField({ form, field, isErrorVisible }) {
@@ -74,21 +97,10 @@ export function StatementForm({ account, isBusy, error, onSubmit }) {
       }
     >
       <AppText color="textMuted">{t('wallet.statement.description')}</AppText>
-      <ChipGroup
-        label={t('wallet.statement.period')}
-        options={PERIOD_PRESETS.map((value) => ({
-          value,
-          label: t(`wallet.statement.periods.${value}`),
-        }))}
-        value={form.preset}
-        style={styles.presets}
-        onChange={form.selectPreset}
-      />
+      <PresetField value={form.preset} onChange={form.selectPreset} />
       <DateField form={form} field="firstDay" isErrorVisible={hasSubmitted} />
       <DateField form={form} field="lastDay" isErrorVisible={hasSubmitted} />
       <Callout icon={Mail} message={t('wallet.statement.recipient', { email: account.email })} />
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({ presets: { flexWrap: 'wrap', rowGap: 12 } });

@@ -15,7 +15,7 @@ function createPresetInput(preset, accountCreatedAt) {
 }
 
 /**
- * Holds the `texts` of the fields `firstDay` and `lastDay`, and the `preset` that filled them.
+ * Holds the `texts` of the fields `firstDay` and `lastDay`, and their `preset` or 'custom'.
  * `period` is the body of POST /statements, or undefined while a field is invalid.
  */
 export function useStatementForm(accountCreatedAt) {
@@ -28,6 +28,7 @@ export function useStatementForm(accountCreatedAt) {
     results,
     period: days.firstDay && days.lastDay && toStatementPeriod(days),
     selectPreset: (preset) => setInput(createPresetInput(preset, accountCreatedAt)),
-    setText: (field, text) => setInput({ preset: null, texts: { ...input.texts, [field]: text } }),
+    setText: (field, text) =>
+      setInput({ preset: 'custom', texts: { ...input.texts, [field]: text } }),
   };
 }
