@@ -5,6 +5,9 @@ import { sendDeposit } from '../support/transfers.js';
 
 const FUNDED_USER = { balances: { USDT: '9000', ETH: '2' } };
 
+// Covers one urgent and three routine notifications.
+const NOTIFICATION_QUEUE_TIMEOUT_MS = 30_000;
+
 const openSection = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 async function placeSampleOrders(trader) {
@@ -47,6 +50,7 @@ test('order lists', async ({ page, signInTrader }) => {
   await captureScreen(page, 'orders-edit');
   await getButton(page, 'Save changes').click();
   await getButton(page, /^BTCUSDT Stop-market/).click();
+  await expect(page.getByText('Order changed')).toBeHidden();
   await captureScreen(page, 'orders-detail-open');
   await getButton(page, 'Back').click();
   await getButton(page, 'Cancel all').click();
@@ -54,6 +58,7 @@ test('order lists', async ({ page, signInTrader }) => {
   await getButton(page, 'Cancel orders').click();
 
   await openSection(page, 'History');
+  await expect(page.getByText('Orders cancelled')).toBeHidden();
   await captureScreen(page, 'orders-history');
   await openSection(page, 'Fills');
   await captureScreen(page, 'orders-fills');
@@ -120,8 +125,8 @@ test('futures history', async ({ page, server, signInTrader }) => {
   await expect(page.getByText('ETHUSDT long liquidated')).toBeVisible();
   await captureScreen(page, 'notification-liquidation');
   await movePrice(initialPrice);
-  await getButton(page, /long liquidated/).click();
-  await expect(getButton(page, 'Dismiss')).toBeHidden();
+  await getButton(page, /Long 20x.*Liquidated/).click();
+  await expect(getButton(page, 'Dismiss')).toBeHidden({ timeout: NOTIFICATION_QUEUE_TIMEOUT_MS });
   await captureScreen(page, 'orders-position-detail');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'orders-futures-history');

@@ -107,7 +107,10 @@ function OpenSheet({
           </ScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
-        <SheetNotification onCloseSheet={isDismissible ? onClose : undefined} />
+        <SheetNotification
+          sheetTop={-HANDLE_AREA_HEIGHT}
+          onCloseSheet={isDismissible ? onClose : undefined}
+        />
       </GestureHandlerRootView>
     </RawBottomSheet>
   );

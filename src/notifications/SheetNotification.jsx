@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectCurrentNotification, sheetClosed, sheetOpened } from '../store/notificationsSlice';
-import { NotificationBanner } from './NotificationBanner';
+import { BANNER_MARGIN, NotificationBanner } from './NotificationBanner';
 
 /**
  * Shows the current notification over the title of a sheet, whose Modal covers NotificationHost.
+ * @param {number} props.sheetTop The sheet's upper edge, relative to the parent View.
  * @param {() => void} [props.onCloseSheet] Omitted while the sheet must stay open.
  */
-export function SheetNotification({ onCloseSheet }) {
+export function SheetNotification({ sheetTop, onCloseSheet }) {
   const dispatch = useDispatch();
   const notification = useSelector(selectCurrentNotification);
 
@@ -20,7 +21,7 @@ export function SheetNotification({ onCloseSheet }) {
     <NotificationBanner
       key={notification.key}
       notification={notification}
-      top={0}
+      top={sheetTop + BANNER_MARGIN}
       isDisabled={!onCloseSheet}
       onBeforeNavigate={onCloseSheet}
     />

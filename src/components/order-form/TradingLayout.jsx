@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 import { api } from '../../api';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { GUTTER, HEIGHTS } from '../../theme';
 import { Button } from '../Button';
@@ -49,6 +50,8 @@ export function TradingLayout({
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // On a narrow screen, stacked rows can make the book twice as tall as the form.
+  const isAlignedWithBook = !useIsNarrowScreen();
   const refreshControl = usePullToRefresh(() => {
     dispatch(api.util.invalidateTags(REFRESHED_TAGS));
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
@@ -78,7 +81,9 @@ export function TradingLayout({
           />
           <View style={styles.form}>
             {children}
-            <View style={styles.summary}>{summary}</View>
+            <View style={[styles.summary, isAlignedWithBook && styles.bottomAligned]}>
+              {summary}
+            </View>
             <View style={styles.submitSlot}>{!isKeyboardVisible && submitButton}</View>
           </View>
         </View>
@@ -95,6 +100,7 @@ const styles = StyleSheet.create({
   keyboardBar: { flexDirection: 'row', gap: 12 },
   book: { flex: 2 },
   form: { flex: 3, gap: 8 },
-  summary: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
+  summary: { gap: 4 },
+  bottomAligned: { flexGrow: 1, justifyContent: 'flex-end' },
   submitSlot: { minHeight: HEIGHTS.compactControl },
 });

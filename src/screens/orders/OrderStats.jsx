@@ -28,7 +28,7 @@ export function OrderStats({ order }) {
           value: order.price ? formatPrice(order.price) : t('orders.type.market'),
         };
 
-  if (order.status === 'pending') {
+  if (order.triggerPrice && !order.triggeredAt) {
     const comparison = order.triggerDirection === 'rise' ? '≥' : '≤';
     const triggerStat = {
       label: t('trade.form.trigger', { asset: quote }),

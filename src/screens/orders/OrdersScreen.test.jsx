@@ -52,6 +52,17 @@ describe('OrdersScreen', () => {
     expect(fakeApi.listRequests('DELETE /orders')[0].query).toEqual({ kind: 'spot' });
   });
 
+  it('shows the trigger of a cancelled stop order in the history', async () => {
+    await renderForTrader(<OrdersScreen />, {
+      params: { section: 'history' },
+      orders: [
+        createOrder({ status: 'cancelled', triggerPrice: '61000', triggerDirection: 'fall' }),
+      ],
+    });
+
+    expect(await screen.findByText('≤ 61,000.0')).toBeOnTheScreen();
+  });
+
   it('shows the result of a position net of fees and funding', async () => {
     await renderForTrader(<OrdersScreen />, {
       params: { section: 'positions' },

@@ -17,6 +17,8 @@ export function SpotConfirmationSheet({ market, plan, onPlaced, onClose }) {
   );
   const { request, estimate, pricing, paidAsset, receivedAsset } = plan;
   const formatReceivedAmount = request.side === 'buy' ? formatBaseAmount : formatEstimate;
+  const { isPartial } = estimate.execution;
+  const paysOrderSize = !isPartial && (request.side === 'sell' || Boolean(request.quoteQty));
   return (
     <PlaceOrderSheet
       title={t('trade.confirm.title')}
@@ -33,7 +35,7 @@ export function SpotConfirmationSheet({ market, plan, onPlaced, onClose }) {
         amount={formatReceivedAmount(estimate.receivedAmount)}
       />
       <Card>
-        {estimate.execution.isPartial && (
+        {!paysOrderSize && (
           <DetailRow label={t('orders.field.amount')} value={formatOrderSize(request)} />
         )}
         <DetailRow
@@ -47,7 +49,7 @@ export function SpotConfirmationSheet({ market, plan, onPlaced, onClose }) {
           value={formatReceivedAmount(estimate.fee)}
         />
       </Card>
-      <OrderNotes market={market} pricing={pricing} isPartial={estimate.execution.isPartial} />
+      <OrderNotes market={market} pricing={pricing} isPartial={isPartial} />
     </PlaceOrderSheet>
   );
 }

@@ -39,6 +39,14 @@ describe('confirmation', () => {
     });
   });
 
+  it('shows the amount of a limit buy before its fee', async () => {
+    await renderTrade();
+    await enterText(AMOUNT, '0.001');
+    await pressControl('Buy BTC');
+
+    expect(screen.getByText('0.001 BTC')).toBeOnTheScreen();
+  });
+
   it('sends a stop-limit order with the direction from the last price to its trigger', async () => {
     const { fakeApi } = await renderTrade();
     await selectOrderOption('Stop-limit');
