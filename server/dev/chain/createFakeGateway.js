@@ -11,6 +11,7 @@ import {
 } from './fakeChainRepository.js';
 
 const POLL_INTERVAL_MS = 500;
+const EVM_NETWORKS = ['ERC20', 'BEP20'];
 
 // Mainnet contracts, so that real payment URIs parse in development.
 const TOKENS_BY_NETWORK = {
@@ -27,7 +28,7 @@ const TOKENS_BY_NETWORK = {
 };
 
 export function createFakeTxHash(network) {
-  const prefix = ['ERC20', 'BEP20'].includes(network) ? '0x' : '';
+  const prefix = EVM_NETWORKS.includes(network) ? '0x' : '';
   return prefix + randomBytes(32).toString('hex');
 }
 
@@ -36,9 +37,11 @@ export function createFakeGateway(db, network) {
   const tokens = TOKENS_BY_NETWORK[network] ?? {};
   const hotWalletAddress = createFakeAddress(network, 'hot-wallet');
   const usesMemo = network === 'XRP';
+  const addressGroup = EVM_NETWORKS.includes(network) ? 'ERC20' : network;
 
   return {
     pollIntervalMs: POLL_INTERVAL_MS,
+    addressGroup,
     addressOptions: {
       tokens,
       blockedAddresses: [
@@ -51,7 +54,7 @@ export function createFakeGateway(db, network) {
     async createDepositAddress(addressIndex) {
       return usesMemo
         ? { address: hotWalletAddress, memo: toDestinationTag(addressIndex) }
-        : { address: createFakeAddress(network, `deposit:${addressIndex}`), memo: null };
+        : { address: createFakeAddress(addressGroup, `deposit:${addressIndex}`), memo: null };
     },
 
     getTipHeight: () => getTipHeight(db, network),

@@ -1,11 +1,18 @@
 import { Decimal } from '@daric/trading-rules/decimal';
-import { ChainConfigError, SigningDeferredError } from './chainGateway.js';
+import { ChainConfigError, ChainNodeError, SigningDeferredError } from './chainGateway.js';
 
 export function assertSettingMatchesNode(name, configuredValue, nodeValue) {
   if (configuredValue !== nodeValue) {
     throw new ChainConfigError(
       `The setting ${name}=${configuredValue} differs from the node's ${name}=${nodeValue}`,
     );
+  }
+}
+
+// The first cursor starts at the node's tip, which is years old during an initial synchronization.
+export function assertNodeIsSynced(method, isSyncing) {
+  if (isSyncing) {
+    throw new ChainNodeError(method, 'syncing');
   }
 }
 

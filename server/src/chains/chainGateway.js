@@ -5,11 +5,14 @@
  *
  * @typedef {object} ChainGateway
  * @property {number} pollIntervalMs
+ * @property {number} [stallTimeoutMs] How long the tip can stay unchanged before an alert is raised.
+ * @property {string} [addressGroup] Gateways of one group derive the same address from an `addressIndex`.
  * @property {AddressOptions} [addressOptions] Differences from the network's mainnet.
  * @property {boolean} [listsUnminedPayments] True if `listPayments` can change without a new block.
  * @property {(asset: string) => boolean} supportsAsset
  * @property {(issuedAddress: { address: string, addressIndex: number } | null) => Promise<void>} [verifyNode]
- *   Throws `ChainConfigError` if the node contradicts the settings, or the keys do not own `issuedAddress`.
+ *   Throws `ChainConfigError` if the node contradicts the settings, or the keys do not own `issuedAddress`,
+ *   and `ChainNodeError` while the node is synchronizing.
  * @property {(addressIndex: number) => Promise<{ address: string, memo: string | null }>} createDepositAddress
  * @property {() => Promise<number>} getTipHeight
  * @property {(height: number) => Promise<string>} getBlockHash

@@ -160,6 +160,23 @@ describe('a deposit', () => {
     expect((await getBalance(trader, 'XRP')).available).toBe('11');
   });
 
+  test("on BEP20 to the trader's ERC20 address is credited", async () => {
+    const trader = await server.createTestUser();
+    const { address } = await getDepositAddress(trader, USDT_ERC20);
+    await server.services.devChain.sendDeposit({
+      asset: 'USDT',
+      network: 'BEP20',
+      address,
+      amount: '40',
+    });
+    await mineBlocks(server.pool, 'BEP20', 14);
+
+    expect(await waitForTransfer(trader, { status: 'completed' })).toMatchObject({
+      network: 'BEP20',
+      amount: '40',
+    });
+  });
+
   test('is rounded down to the precision of its asset', async () => {
     const trader = await server.createTestUser();
     await sendToTrader(
@@ -192,6 +209,20 @@ describe('a held deposit', () => {
   test.each([null, '0'])('results from the unknown memo=%s', async (memo) => {
     const deposit = await createHeldDeposit(await server.createTestUser(), memo);
     expect(deposit).toMatchObject({ userId: null, memo, holdReason: 'unknown_memo' });
+  });
+
+  test('does not result from dust without a memo', async () => {
+    const trader = await server.createTestUser();
+    const { address } = await getDepositAddress(trader, XRP);
+    const { txHash } = await server.services.devChain.sendDeposit({
+      ...XRP,
+      address,
+      amount: '0.000001',
+    });
+    await createHeldDeposit(trader, null);
+
+    const { items } = await server.services.wallet.listHeldDeposits({ limit: 50 });
+    expect(items).not.toContainEqual(expect.objectContaining({ txHash }));
   });
 
   test('results from a deposit after a deletion request', async () => {

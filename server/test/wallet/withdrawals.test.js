@@ -215,6 +215,21 @@ test.each([
   },
 );
 
+test.each([
+  ['signWithdrawal', new TypeError('Invalid field')],
+  ['findOutcome', new ChainNodeError('account_tx', 'incomplete_history')],
+])('an error of %s for one withdrawal does not delay the next', async (method, error) => {
+  const faultyAddress = createFakeAddress('TRC20', method);
+  const callOriginal = gateway[method];
+  vi.spyOn(gateway, method).mockImplementation((input) =>
+    JSON.stringify(input).includes(faultyAddress) ? Promise.reject(error) : callOriginal(input),
+  );
+  await requestWithdrawal(server, trader, { ...USDT_TRC20, address: faultyAddress, amount: '30' });
+  await withdrawUsdt('20');
+
+  expect((await waitForTransfer(trader, { status: 'completed' })).amount).toBe('20');
+});
+
 test('the withdrawal of a frozen account is not sent', async () => {
   const { id } = await withdrawUsdt('60');
   await server.services.accounts.setFrozen({ userId: trader.userId, isFrozen: true });

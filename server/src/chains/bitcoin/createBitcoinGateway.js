@@ -1,10 +1,17 @@
 import { Decimal } from '@daric/trading-rules/decimal';
-import { assertIssuedAddressIsOwned, assertSettingMatchesNode } from '../assertions.js';
+import {
+  assertIssuedAddressIsOwned,
+  assertNodeIsSynced,
+  assertSettingMatchesNode,
+} from '../assertions.js';
 import { createBitcoinSigner } from './createBitcoinSigner.js';
 import { createRpcCaller, ignoreRpcError, RPC_ERROR_CODES } from './createRpcCaller.js';
 
 // The three mainnets are all named "main"; a node's user agent tells which coin it serves.
 const CLIENT_NAMES_BY_ASSET = { BTC: 'Satoshi', LTC: 'LitecoinCore', DOGE: 'Shibetoshi' };
+
+// Block intervals are random: Bitcoin has had gaps of over two hours.
+const STALL_TIMEOUT_MS = 3 * 60 * 60_000;
 
 // `minChange` is above each network's dust limit.
 const BITCOIN_DIALECT = {
@@ -48,12 +55,14 @@ export function createBitcoinGateway({ nativeAsset, rpcUrl, chain, maxFee, pollI
 
   return {
     pollIntervalMs,
+    stallTimeoutMs: STALL_TIMEOUT_MS,
     addressOptions: { chain },
     listsUnminedPayments: true,
     supportsAsset: (asset) => asset === nativeAsset,
 
     async verifyNode(issuedAddress) {
-      assertSettingMatchesNode('chain', chain, (await callRpc('getblockchaininfo')).chain);
+      const chainInfo = await callRpc('getblockchaininfo');
+      assertSettingMatchesNode('chain', chain, chainInfo.chain);
       const { subversion } = await callRpc('getnetworkinfo');
       assertSettingMatchesNode(
         'client',
@@ -64,6 +73,7 @@ export function createBitcoinGateway({ nativeAsset, rpcUrl, chain, maxFee, pollI
         const { ismine } = await callRpc(dialect.addressInfoMethod, issuedAddress.address);
         assertIssuedAddressIsOwned(ismine, issuedAddress);
       }
+      assertNodeIsSynced('getblockchaininfo', chainInfo.initialblockdownload);
     },
 
     createDepositAddress: async () => ({ address: await callRpc('getnewaddress'), memo: null }),

@@ -3,6 +3,9 @@ import { ChainNodeError } from '../chainGateway.js';
 
 const TRANSFER_EVENT = getAbiItem({ abi: erc20Abi, name: 'Transfer' });
 
+// geth's default is 5 s per transaction, and one that exceeds it would stop the scan at its block.
+const TRACE_TIMEOUT = '30s';
+
 // DELEGATECALL and CALLCODE frames also show a value, but send nothing to their `to`.
 const PAYING_FRAME_TYPES = ['CALL', 'SELFDESTRUCT'];
 
@@ -20,7 +23,7 @@ export async function listTracedTransfers(node, block) {
   const method = 'debug_traceBlockByHash';
   const traces = await node.callAction('request', {
     method,
-    params: [block.hash, { tracer: 'callTracer' }],
+    params: [block.hash, { tracer: 'callTracer', timeout: TRACE_TIMEOUT }],
   });
   if (traces.length !== block.transactions.length || !traces.every(({ result }) => result)) {
     throw new ChainNodeError(method, 'incomplete_trace');

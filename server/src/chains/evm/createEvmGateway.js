@@ -1,6 +1,10 @@
 import { countDecimalPlaces } from '@daric/trading-rules/decimal';
 import { formatUnits, parseUnits, zeroAddress } from 'viem';
-import { assertIssuedAddressIsOwned, assertSettingMatchesNode } from '../assertions.js';
+import {
+  assertIssuedAddressIsOwned,
+  assertNodeIsSynced,
+  assertSettingMatchesNode,
+} from '../assertions.js';
 import { SigningDeferredError, WithdrawalRefusedError } from '../chainGateway.js';
 import { createEvmKeys } from './createEvmKeys.js';
 import { createEvmNode } from './createEvmNode.js';
@@ -11,6 +15,7 @@ import { signEvmReplacement } from './signEvmReplacement.js';
 import { signHotWalletTransfer } from './signHotWalletTransfer.js';
 
 const NATIVE_DECIMALS = 18;
+const STALL_TIMEOUT_MS = 10 * 60_000;
 
 /** @returns {import('../chainGateway.js').ChainGateway} */
 export function createEvmGateway(settings) {
@@ -23,6 +28,8 @@ export function createEvmGateway(settings) {
 
   return {
     pollIntervalMs: settings.pollIntervalMs,
+    stallTimeoutMs: STALL_TIMEOUT_MS,
+    addressGroup: 'evm',
     addressOptions: {
       chainId,
       tokens,
@@ -36,6 +43,10 @@ export function createEvmGateway(settings) {
         assertIssuedAddressIsOwned(address === issuedAddress.address, issuedAddress);
       }
       assertSettingMatchesNode('chainId', chainId, await node.callAction('getChainId'));
+      assertNodeIsSynced(
+        'eth_syncing',
+        await node.callAction('request', { method: 'eth_syncing' }),
+      );
       for (const [asset, { contract, decimals }] of Object.entries(tokens)) {
         assertSettingMatchesNode(
           `${asset}.decimals`,

@@ -6,8 +6,13 @@ import {
   parseEventLogs,
   parseTransaction,
 } from 'viem';
+import { WithdrawalRefusedError } from '../chainGateway.js';
 
-export const NATIVE_TRANSFER_GAS = 21_000n;
+const NATIVE_TRANSFER_GAS = 21_000n;
+
+// A recipient contract could otherwise spend the hot wallet's gas, or need more than a block allows,
+// which would leave its nonce unmined and block every later transaction.
+const MAX_TRANSFER_GAS = 300_000n;
 
 // A token transfer costs about 17,000 more gas if the recipient's balance drops to zero after the estimate.
 const CONTRACT_CALL_GAS_MARGIN = 30_000n;
@@ -26,6 +31,11 @@ export async function buildTransferRequest(node, { from, to, contract, units }) 
       }
     : { to, value: units };
   const estimatedGas = await node.estimateGas(from, call);
+  if (estimatedGas > MAX_TRANSFER_GAS) {
+    throw new WithdrawalRefusedError(
+      `estimatedGas=${estimatedGas} exceeds maxGas=${MAX_TRANSFER_GAS}`,
+    );
+  }
   const gas =
     estimatedGas === NATIVE_TRANSFER_GAS ? estimatedGas : estimatedGas + CONTRACT_CALL_GAS_MARGIN;
   return { ...call, gas, ...(await node.estimateFees()) };

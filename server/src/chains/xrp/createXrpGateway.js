@@ -6,7 +6,12 @@ import { convertDropsToXrp, signXrpWithdrawal } from './signXrpWithdrawal.js';
 import { toDestinationTag } from './toDestinationTag.js';
 
 const MAINNET_ID = 0;
+const STALL_TIMEOUT_MS = 10 * 60_000;
 const DELIVERING_TRANSACTION_TYPES = ['Payment', 'AccountDelete'];
+
+// ACCOUNT_ZERO and ACCOUNT_ONE have no keys. A payment to the first is malformed (temDST_NEEDED), so it
+// never uses its sequence number, and every later payment would wait for it.
+const KEYLESS_ADDRESSES = ['rrrrrrrrrrrrrrrrrrrrrhoLvTp', 'rrrrrrrrrrrrrrrrrrrrBZbvji'];
 
 // Local errors and malformed transactions. Other results of `submit` are provisional.
 const SUBMIT_REFUSAL_PATTERN = /^te[lm]/;
@@ -56,9 +61,10 @@ export function createXrpGateway({ rpcUrl, seed, networkId, maxFee, pollInterval
 
   return {
     pollIntervalMs,
+    stallTimeoutMs: STALL_TIMEOUT_MS,
     addressOptions: {
       chain: networkId === MAINNET_ID ? 'main' : 'test',
-      blockedAddresses: [address],
+      blockedAddresses: [address, ...KEYLESS_ADDRESSES],
     },
     supportsAsset: (asset) => asset === 'XRP',
 

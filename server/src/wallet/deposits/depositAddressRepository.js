@@ -16,22 +16,25 @@ export function findNewestDepositAddress(db, network) {
   );
 }
 
-export async function reserveAddressIndex(db) {
+/** Returns the account's address index on one of `networks`, or else an unused index. */
+export async function reserveAddressIndex(db, { accountId, networks }) {
   const { addressIndex } = await queryRow(
     db,
-    "SELECT nextval('deposit_address_index')::integer AS address_index",
+    `SELECT coalesce(min(address_index), nextval('deposit_address_index')::integer) AS address_index
+     FROM deposit_addresses WHERE account_id = $1 AND network = ANY($2)`,
+    [accountId, networks],
   );
   return addressIndex;
 }
 
-export async function insertDepositAddress(
+export async function insertDepositAddresses(
   db,
-  { accountId, network, addressIndex, address, memo },
+  { accountId, networks, addressIndex, address, memo },
 ) {
   await db.query(
     `INSERT INTO deposit_addresses (account_id, network, address_index, address, memo)
-     VALUES ($1, $2, $3, $4, $5) ON CONFLICT (account_id, network) DO NOTHING`,
-    [accountId, network, addressIndex, address, memo],
+     SELECT $1, unnest($2::text[]), $3, $4, $5 ON CONFLICT (account_id, network) DO NOTHING`,
+    [accountId, networks, addressIndex, address, memo],
   );
 }
 

@@ -3,16 +3,24 @@ import { ApiError } from '../../http/ApiError.js';
 import { buildPage } from '../../http/pagination.js';
 import { getAvailableNetwork } from '../networkAvailability.js';
 import { runTransferTransaction } from '../runTransferTransaction.js';
-import { loadChainCursor } from '../sync/chainCursor.js';
+import { findChainCursor, loadChainCursor } from '../sync/chainCursor.js';
 import { verifyGateway } from '../sync/verifyGateway.js';
 import { lockTransfer } from '../transferRepository.js';
 import { creditDeposit } from './creditDeposit.js';
 import {
   findDepositAddress,
-  insertDepositAddress,
+  insertDepositAddresses,
   reserveAddressIndex,
 } from './depositAddressRepository.js';
 import { listHeldDeposits } from './depositRepository.js';
+
+// An address is watched on every network of its group, so a deposit on the wrong one is still credited.
+function listAddressGroupNetworks(chainGateways, network) {
+  const { addressGroup } = chainGateways[network];
+  return addressGroup
+    ? Object.keys(chainGateways).filter((code) => chainGateways[code].addressGroup === addressGroup)
+    : [network];
+}
 
 export function createDepositService(context) {
   const { pool, chainGateways } = context;
@@ -21,11 +29,12 @@ export function createDepositService(context) {
     const gateway = chainGateways[network];
     try {
       await verifyGateway(pool, gateway, network);
-      // The cursor must exist before an address does, or scanning could start after its first deposit.
+      // The cursor must exist before an address is shown, or scanning could start after its first deposit.
       await loadChainCursor(pool, gateway, { code: network, confirmationCount });
-      const addressIndex = await reserveAddressIndex(pool);
+      const networks = listAddressGroupNetworks(chainGateways, network);
+      const addressIndex = await reserveAddressIndex(pool, { accountId, networks });
       const { address, memo } = await gateway.createDepositAddress(addressIndex);
-      await insertDepositAddress(pool, { accountId, network, addressIndex, address, memo });
+      await insertDepositAddresses(pool, { accountId, networks, addressIndex, address, memo });
     } catch (error) {
       throw error instanceof ChainNodeError
         ? new ApiError(503, 'network_unavailable', `The node of network=${network} is unreachable`)
@@ -38,10 +47,9 @@ export function createDepositService(context) {
   return {
     async getDepositAddress({ accountId, asset, network }) {
       const assetNetwork = await getAvailableNetwork(context, { asset, network }, 'depositEnabled');
-      return (
-        (await findDepositAddress(pool, { accountId, network })) ??
-        createDepositAddress(accountId, assetNetwork)
-      );
+      const depositAddress = await findDepositAddress(pool, { accountId, network });
+      const isWatched = depositAddress && (await findChainCursor(pool, network));
+      return isWatched ? depositAddress : createDepositAddress(accountId, assetNetwork);
     },
 
     async listHeldDeposits(page) {

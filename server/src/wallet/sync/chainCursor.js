@@ -1,7 +1,7 @@
 import { queryRow } from '../../db/queries.js';
 import { getFinalHeight } from './confirmations.js';
 
-const findChainCursor = (db, network) =>
+export const findChainCursor = (db, network) =>
   queryRow(db, 'SELECT block_height, block_hash FROM chain_cursors WHERE network = $1', [network]);
 
 /** Returns the cursor of `network`. The first call starts it at the newest final block. */

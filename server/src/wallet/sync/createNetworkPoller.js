@@ -1,4 +1,5 @@
 import { findNetwork } from '../networkRepository.js';
+import { createStallDetector } from './createStallDetector.js';
 import { hasOutgoingWork } from './outgoingTransactionRepository.js';
 import { scanDeposits } from './scanDeposits.js';
 import { setAlert } from './setAlert.js';
@@ -12,6 +13,7 @@ export function createNetworkPoller(context, networkCode) {
   const { pool, logger, chainGateways } = context;
   const gateway = chainGateways[networkCode];
   const alertKey = `chain_sync_failed:${networkCode}`;
+  const checkTip = createStallDetector(context, networkCode);
   let isNodeVerified = false;
   // The tip at which the last poll left nothing to do.
   let idleTipHash = null;
@@ -23,6 +25,7 @@ export function createNetworkPoller(context, networkCode) {
     }
     const tipHeight = await gateway.getTipHeight();
     const tipHash = await gateway.getBlockHash(tipHeight);
+    await checkTip(tipHash);
     const hasWork = gateway.listsUnminedPayments || (await hasOutgoingWork(pool, networkCode));
     if (!hasWork && tipHash === idleTipHash) {
       return;

@@ -11,11 +11,13 @@ export async function insertOutgoingTransaction(
   );
 }
 
+/** `firstSignedAt` includes the expired transactions of the same withdrawal. */
 export function listPendingTransactions(db, network) {
   return queryRows(
     db,
-    `SELECT id, transfer_id, versions, created_at, last_signed_at FROM outgoing_transactions
-     WHERE network = $1 AND status = 'pending' ORDER BY id`,
+    `SELECT id, transfer_id, versions, last_signed_at,
+       least(created_at, (SELECT min(created_at) FROM outgoing_transactions WHERE transfer_id = pending.transfer_id)) AS first_signed_at
+     FROM outgoing_transactions AS pending WHERE network = $1 AND status = 'pending' ORDER BY id`,
     [network],
   );
 }

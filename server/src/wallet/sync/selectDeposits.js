@@ -1,4 +1,4 @@
-import { roundDown } from '@daric/trading-rules/decimal';
+import { Decimal, roundDown } from '@daric/trading-rules/decimal';
 import { listPaymentOwners } from '../deposits/depositAddressRepository.js';
 import { listAssetNetworks } from '../networkRepository.js';
 import { countConfirmations } from './confirmations.js';
@@ -15,6 +15,10 @@ async function selectOwnPayments(pool, network, payments) {
     .filter(({ accountId }) => accountId !== null || network.usesMemo);
 }
 
+// Spam payments of a few drops reach every XRP account, and would fill the list of held deposits.
+const isDust = ({ accountId, amount }, { withdrawFee }) =>
+  amount === '0' || (accountId === null && Decimal(amount).lt(withdrawFee));
+
 /** Returns the `payments` that are deposits, with their owners, confirmations and ledger amounts. */
 export async function selectDeposits({ pool }, { network, tipHeight }, payments) {
   const ownPayments = await selectOwnPayments(pool, network, payments);
@@ -22,9 +26,7 @@ export async function selectDeposits({ pool }, { network, tipHeight }, payments)
     return [];
   }
   const assetNetworks = await listAssetNetworks(pool, network.code);
-  const precisionsByAsset = new Map(
-    assetNetworks.map(({ asset, precision }) => [asset, precision]),
-  );
+  const rulesByAsset = new Map(assetNetworks.map((rules) => [rules.asset, rules]));
   // The hot wallet sends gas to a deposit address before a token sweep; that is not a deposit.
   const sweepTxHashes = await listSweepTxHashes(
     pool,
@@ -33,13 +35,13 @@ export async function selectDeposits({ pool }, { network, tipHeight }, payments)
   );
 
   return ownPayments
-    .filter(({ asset, txHash }) => precisionsByAsset.has(asset) && !sweepTxHashes.includes(txHash))
+    .filter(({ asset, txHash }) => rulesByAsset.has(asset) && !sweepTxHashes.includes(txHash))
     .map((payment) => ({
       ...payment,
       network: network.code,
-      amount: roundDown(payment.amount, precisionsByAsset.get(payment.asset)).toString(),
+      amount: roundDown(payment.amount, rulesByAsset.get(payment.asset).precision).toString(),
       confirmations: countConfirmations(payment.blockHeight, tipHeight, network),
       requiredConfirmations: network.confirmationCount,
     }))
-    .filter(({ amount }) => amount !== '0');
+    .filter((deposit) => !isDust(deposit, rulesByAsset.get(deposit.asset)));
 }

@@ -44,6 +44,13 @@ async function signWithdrawal(context, gateway, withdrawal) {
   });
 }
 
+// A library's error message can contain the recipient's address, so only its name is reported.
+function describeDelay({ id, asset, network }, error) {
+  const isExpected = error instanceof SigningDeferredError || error instanceof ChainNodeError;
+  const cause = isExpected ? error.message : `Signing transferId=${id} threw error=${error.name}`;
+  return `Withdrawals of asset=${asset} on network=${network} are delayed. ${cause}.`;
+}
+
 /**
  * Signs pending withdrawals and stores their transactions. It broadcasts nothing: only what
  * `trackTransactions` reads back from the database reaches the node, so a crash cannot pay twice.
@@ -59,13 +66,7 @@ export async function signWithdrawals(context, { gateway, network }) {
     try {
       await signWithdrawal(context, gateway, withdrawal);
     } catch (error) {
-      // A node error can be specific to one withdrawal, so it must not stop the others.
-      if (error instanceof SigningDeferredError || error instanceof ChainNodeError) {
-        delayMessagesByAsset.set(
-          withdrawal.asset,
-          `Withdrawals of asset=${withdrawal.asset} on network=${network.code} are delayed. ${error.message}.`,
-        );
-      } else if (error instanceof WithdrawalRefusedError) {
+      if (error instanceof WithdrawalRefusedError) {
         context.logger.warn(
           { transferId: withdrawal.id, reason: error.message },
           'Withdrawal refused',
@@ -74,7 +75,8 @@ export async function signWithdrawals(context, { gateway, network }) {
           failWithdrawal(context, transaction, withdrawal, 'refused_by_network'),
         );
       } else {
-        throw error;
+        // An error can be specific to one withdrawal, so it must not stop the others.
+        delayMessagesByAsset.set(withdrawal.asset, describeDelay(withdrawal, error));
       }
     }
   }

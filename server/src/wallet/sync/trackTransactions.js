@@ -89,7 +89,7 @@ async function tryBroadcast(gateway, version) {
   }
 }
 
-/** Advances one transaction. Returns a description if it is stuck, or else null. */
+/** Advances one transaction. Returns null if it is mined, or else a description of the node's reply. */
 async function trackTransaction(context, chain, transaction) {
   const { gateway, network, tipHeight } = chain;
   const outcome = await findVersionOutcome(gateway, transaction.versions);
@@ -110,22 +110,32 @@ async function trackTransaction(context, chain, transaction) {
     txHash: refusal ? null : version.txHash,
     confirmations: 0,
   });
-  const isStuck = hasElapsed(STUCK_ALERT_DELAY, {
-    since: transaction.createdAt,
-    now: context.clock.now(),
-    network,
-  });
-  return isStuck
-    ? `Outgoing transaction id=${transaction.id} on network=${network.code} is unmined since createdAt=${transaction.createdAt}. ${refusal?.message ?? 'The node accepted it'}.`
-    : null;
+  return refusal?.message ?? 'The node accepted it';
+}
+
+// A node error can be specific to one transaction, so it must not stop the others.
+async function tryTrackTransaction(context, chain, transaction) {
+  try {
+    return await trackTransaction(context, chain, transaction);
+  } catch (error) {
+    if (error instanceof ChainNodeError) {
+      return error.message;
+    }
+    throw error;
+  }
 }
 
 /** Broadcasts stored transactions until they are mined, and settles them once they are final. */
 export async function trackTransactions(context, chain) {
+  const { network } = chain;
   let oldestStuckDescription = null;
-  for (const transaction of await listPendingTransactions(context.pool, chain.network.code)) {
-    const stuckDescription = await trackTransaction(context, chain, transaction);
-    oldestStuckDescription ??= stuckDescription;
+  for (const transaction of await listPendingTransactions(context.pool, network.code)) {
+    const { id, firstSignedAt } = transaction;
+    const nodeMessage = await tryTrackTransaction(context, chain, transaction);
+    const now = context.clock.now();
+    if (nodeMessage && hasElapsed(STUCK_ALERT_DELAY, { since: firstSignedAt, now, network })) {
+      oldestStuckDescription ??= `Outgoing transaction id=${id} on network=${network.code} is unmined since firstSignedAt=${firstSignedAt}. ${nodeMessage}.`;
+    }
   }
-  await setAlert(context, `transaction_stuck:${chain.network.code}`, oldestStuckDescription);
+  await setAlert(context, `transaction_stuck:${network.code}`, oldestStuckDescription);
 }

@@ -140,20 +140,26 @@ test('a fee above maxFee delays signing', async () => {
   await mineUntilFinished(chain, trader, 'withdrawal');
 });
 
-test('ETH to a contract that refuses it is refunded without a transaction', async () => {
-  await requestWithdrawal(server, trader, {
-    asset: 'ETH',
-    network: 'ERC20',
-    address: chain.forwarder.address,
-    amount: '0.1',
-  });
+test.each([
+  ['refuses it', 'forwarder'],
+  ['needs more than the gas limit', 'gasConsumer'],
+])(
+  'ETH to a contract that %s is refunded without a transaction',
+  async (_description, contractName) => {
+    await requestWithdrawal(server, trader, {
+      asset: 'ETH',
+      network: 'ERC20',
+      address: chain[contractName].address,
+      amount: '0.1',
+    });
 
-  expect(await mineUntilFinished(chain, trader, 'withdrawal')).toMatchObject({
-    failureReason: 'refused_by_network',
-    txHash: null,
-  });
-  expect(await getBalance(trader, 'ETH')).toEqual({ available: '1', locked: '0' });
-});
+    expect(await mineUntilFinished(chain, trader, 'withdrawal')).toMatchObject({
+      failureReason: 'refused_by_network',
+      txHash: null,
+    });
+    expect(await getBalance(trader, 'ETH')).toEqual({ available: '1', locked: '0' });
+  },
+);
 
 test('a token transfer that succeeds without a Transfer event is refunded', async () => {
   await chain.client.writeContract({

@@ -1,19 +1,23 @@
 import { Decimal } from '@daric/trading-rules/decimal';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { encodeAccountID } from 'xrpl';
 import { SigningDeferredError } from '../../../src/chains/chainGateway.js';
 import { startXrpStandIn } from '../../support/chains/startXrpStandIn.js';
 import { createGateways, mineUntilFinished } from '../../support/chains/testChain.js';
 import { startTestServer } from '../../support/startTestServer.js';
 import {
+  findOpenAlert,
   getDepositAddress,
   listTransfers,
   requestWithdrawal,
   TEST_PIN,
   waitForTransfer,
 } from '../../support/transfers.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const XRP = { asset: 'XRP', network: 'XRP' };
 const VALIDITY_LEDGER_COUNT = 20;
+const MINUTE_MS = 60_000;
 
 let chain;
 let server;
@@ -101,6 +105,48 @@ test('an expired withdrawal is signed again, and pays once', async () => {
 
   expect(txHash).not.toBe(expiredAttempt.txHash);
   expect(await chain.getBalance(withdrawal)).toBe('20');
+});
+
+test('a withdrawal that expires repeatedly raises an alert', async () => {
+  await completeDeposit('100');
+  await requestWithdrawal(server, trader, withdrawal);
+  const expiredAttempt = await waitForTransfer(trader, { status: 'confirming' });
+  server.clock.advanceBy(8 * MINUTE_MS);
+  await chain.mineBlocks(VALIDITY_LEDGER_COUNT, { discardsSubmissions: true });
+  await waitUntil(async () => {
+    const [{ txHash }] = await listTransfers(trader);
+    return txHash !== null && txHash !== expiredAttempt.txHash;
+  });
+  server.clock.advanceBy(8 * MINUTE_MS);
+
+  const { message } = await waitUntil(() => findOpenAlert(server, 'transaction_stuck:XRP'));
+  expect(message).toContain(`firstSignedAt=${expiredAttempt.sentAt}`);
+  await mineUntilFinished(chain, trader, 'withdrawal');
+});
+
+test('a node that validates no ledger raises an alert until it validates one', async () => {
+  const findStallAlert = () => findOpenAlert(server, 'chain_stalled:XRP');
+  await sendDeposit('1');
+  await chain.mineBlocks(1);
+  await waitForTransfer(trader, { status: 'completed' });
+  server.clock.advanceBy(10 * MINUTE_MS);
+  await waitUntil(findStallAlert);
+  await chain.mineBlocks(1);
+
+  await expect.poll(findStallAlert, { timeout: 30_000 }).toBeUndefined();
+});
+
+test('a withdrawal to ACCOUNT_ZERO is refused', async () => {
+  const { body } = await trader.api
+    .post('/withdrawal-intents')
+    .send({
+      ...XRP,
+      address: encodeAccountID(new Uint8Array(20)),
+      amount: '20',
+      isDeviceRooted: false,
+    })
+    .expect(422);
+  expect(body).toMatchObject({ code: 'invalid_address', reason: 'blocked' });
 });
 
 test('findOutcome does not report expiry when the node lacks part of the ledger range', async () => {

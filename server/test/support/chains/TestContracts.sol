@@ -43,3 +43,12 @@ contract Forwarder {
         try this.forwardAndRevert{value: msg.value}(to) {} catch {}
     }
 }
+
+/// Accepts plain transfers, and uses about 450,000 gas for each.
+contract GasConsumer {
+    uint256[] private values;
+
+    receive() external payable {
+        for (uint256 index = 0; index < 20; index++) values.push(1);
+    }
+}

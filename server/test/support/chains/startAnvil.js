@@ -43,8 +43,8 @@ async function deployContract(client, { abi, evm }) {
 
 /**
  * Starts anvil with a USDT contract. The exchange's hot wallet is empty until `fundGas`.
- * `client` is a viem
- * client with a funded account; `token` and `forwarder` are `{ abi, address }`.
+ * `client` is a viem client with a funded account; `token`, `forwarder` and `gasConsumer` are
+ * `{ abi, address }`.
  * @returns {Promise<import('./testChain.js').TestChain>}
  */
 export async function startAnvil({ network = 'ERC20' } = {}) {
@@ -72,6 +72,7 @@ export async function startAnvil({ network = 'ERC20' } = {}) {
   const contracts = compileTestContracts();
   const token = await deployContract(client, contracts.TestToken);
   const forwarder = await deployContract(client, contracts.Forwarder);
+  const gasConsumer = await deployContract(client, contracts.GasConsumer);
   const mnemonic = generateMnemonic(english);
   const hotWalletAddress = mnemonicToAccount(mnemonic).address;
 
@@ -80,6 +81,7 @@ export async function startAnvil({ network = 'ERC20' } = {}) {
     client,
     token,
     forwarder,
+    gasConsumer,
     hotWalletAddress,
     environment: {
       CHAIN_POLL_INTERVAL_MS: TEST_POLL_INTERVAL_MS,
