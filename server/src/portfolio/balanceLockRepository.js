@@ -2,6 +2,7 @@ import { queryRows } from '../db/queries.js';
 
 /** Returns the `limit` largest `locks` on a balance, and the `total` of all of them. */
 export async function listLargestLocks(db, { userId, asset, limit }) {
+  // `OFFSET 0` keeps the planner from scanning the unfinished withdrawals of every account.
   const rows = await queryRows(
     db,
     `SELECT *, sum(amount) OVER () AS total FROM (
@@ -12,8 +13,10 @@ export async function listLargestLocks(db, { userId, asset, limit }) {
        SELECT 'position', id, margin, created_at, symbol, side, NULL FROM positions
        WHERE user_id = $1 AND status = 'open' AND $2 = 'USDT'
        UNION ALL
-       SELECT 'transfer', id, amount + fee, created_at, NULL, NULL, network FROM transfers
-       WHERE account_id = $1 AND status IN ('pending', 'confirming') AND type = 'withdrawal' AND asset = $2
+       SELECT 'transfer', id, amount + fee, created_at, NULL, NULL, network FROM (
+         SELECT * FROM transfers WHERE account_id = $1 AND status IN ('pending', 'confirming') OFFSET 0
+       ) AS unfinished
+       WHERE type = 'withdrawal' AND asset = $2
      ) AS locks
      WHERE amount > 0 ORDER BY amount DESC, id LIMIT $3`,
     [userId, asset, limit],
