@@ -11,6 +11,7 @@ const DEFAULT_HEARTBEAT_INTERVAL_MS = 9_000;
 export function createScriptedSocket({ heartbeatIntervalMs = DEFAULT_HEARTBEAT_INTERVAL_MS } = {}) {
   const connections = [];
   let agentReplyCount = 0;
+  let areHandshakesBlocked = false;
 
   function sendFrame(frame) {
     connections.at(-1).webSocket.onmessage?.({ data: JSON.stringify(frame) });
@@ -19,8 +20,7 @@ export function createScriptedSocket({ heartbeatIntervalMs = DEFAULT_HEARTBEAT_I
   function openWebSocket(url, token) {
     const channels = new Set();
     const messages = [];
-    const heartbeatTimer =
-      heartbeatIntervalMs && setInterval(() => sendFrame({ t: 'heartbeat' }), heartbeatIntervalMs);
+    let heartbeatTimer;
     const webSocket = {
       send(text) {
         const message = JSON.parse(text);
@@ -37,8 +37,18 @@ export function createScriptedSocket({ heartbeatIntervalMs = DEFAULT_HEARTBEAT_I
       },
     };
     connections.push({ url, token, channels, messages, webSocket });
-    Promise.resolve().then(() => webSocket.onopen?.());
+    if (!areHandshakesBlocked) {
+      Promise.resolve().then(() => webSocket.onopen?.());
+      heartbeatTimer =
+        heartbeatIntervalMs &&
+        setInterval(() => sendFrame({ t: 'heartbeat' }), heartbeatIntervalMs);
+    }
     return webSocket;
+  }
+
+  /** Later connections never open. */
+  function blockHandshakes() {
+    areHandshakesBlocked = true;
   }
 
   function dropConnection(code = ABNORMAL_CLOSE_CODE) {
@@ -77,5 +87,6 @@ export function createScriptedSocket({ heartbeatIntervalMs = DEFAULT_HEARTBEAT_I
     replayFrames,
     sendAgentReply,
     dropConnection,
+    blockHandshakes,
   };
 }

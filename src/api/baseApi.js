@@ -5,5 +5,7 @@ import { sendApiRequest } from './baseQuery';
 export const baseApi = createApi({
   baseQuery: sendApiRequest,
   refetchOnReconnect: true,
+  // By default, one slow request would delay every refetch that a socket frame causes.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

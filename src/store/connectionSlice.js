@@ -1,7 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const isOffline = (connection) => !connection.hasNetwork || !connection.isServerReachable;
-
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState: {
@@ -9,6 +7,8 @@ export const connectionSlice = createSlice({
     isServerReachable: true,
     isReconnecting: false,
     isInBackground: false,
+    /** True from the moment that the app closes its socket until the next one opens. */
+    isStreamSuspended: false,
   },
   reducers: {
     networkChanged(state, { payload: hasNetwork }) {
@@ -24,6 +24,12 @@ export const connectionSlice = createSlice({
     appStateChanged(state, { payload: appState }) {
       state.isInBackground = appState === 'background';
     },
+    streamSuspended(state) {
+      state.isStreamSuspended = true;
+    },
+    streamOpened(state) {
+      state.isStreamSuspended = false;
+    },
     streamInterrupted(state) {
       state.isReconnecting = true;
     },
@@ -33,12 +39,13 @@ export const connectionSlice = createSlice({
     },
   },
   selectors: {
-    selectIsOffline: isOffline,
+    selectIsOffline: (connection) => !connection.hasNetwork || !connection.isServerReachable,
+    selectIsServerReachable: (connection) => connection.isServerReachable,
     selectIsReconnecting: (connection) => connection.isReconnecting,
     selectCanConnect: (connection) => connection.hasNetwork && !connection.isInBackground,
     /** Tells whether socket frames are expected to arrive. */
     selectIsLive: (connection) =>
-      !isOffline(connection) && !connection.isReconnecting && !connection.isInBackground,
+      connection.hasNetwork && !connection.isStreamSuspended && !connection.isReconnecting,
   },
 });
 
@@ -46,8 +53,15 @@ export const {
   networkChanged,
   serverReachabilityChanged,
   appStateChanged,
+  streamSuspended,
+  streamOpened,
   streamInterrupted,
   streamResumed,
 } = connectionSlice.actions;
-export const { selectIsOffline, selectIsReconnecting, selectCanConnect, selectIsLive } =
-  connectionSlice.selectors;
+export const {
+  selectIsOffline,
+  selectIsServerReachable,
+  selectIsReconnecting,
+  selectCanConnect,
+  selectIsLive,
+} = connectionSlice.selectors;

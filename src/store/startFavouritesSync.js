@@ -1,3 +1,4 @@
+import debounce from 'lodash/debounce';
 import { api } from '../api';
 import { selectIsLive } from './connectionSlice';
 import {
@@ -12,10 +13,12 @@ import { observeStore } from './observeStore';
 import { selectToken } from './sessionSlice';
 import { startStateCache } from './startStateCache';
 
+const RETRY_DELAY_MS = 15_000;
+
 const { addFavourite, removeFavourite, listFavourites } = api.endpoints;
 
-/** Uploads the unsynced changes, then downloads the list. A failed upload waits for the next call. */
-async function syncFavourites({ dispatch, getState }) {
+/** Uploads the unsynced changes, then downloads the list. A failed request calls `onFailure`. */
+async function syncFavourites({ dispatch, getState }, onFailure) {
   const token = selectToken(getState());
   const isSameSession = () => token === selectToken(getState());
   if (token === null) {
@@ -26,7 +29,11 @@ async function syncFavourites({ dispatch, getState }) {
     const endpoint = isFavourite ? addFavourite : removeFavourite;
     const { error } = await dispatch(endpoint.initiate({ symbol }, { track: false }));
     const isMarketUnlisted = error?.status === 404;
-    if (!isSameSession() || (error && !isMarketUnlisted)) {
+    if (!isSameSession()) {
+      return;
+    }
+    if (error && !isMarketUnlisted) {
+      onFailure();
       return;
     }
     dispatch(
@@ -39,7 +46,9 @@ async function syncFavourites({ dispatch, getState }) {
   const { data, isSuccess } = await dispatch(
     listFavourites.initiate(undefined, { subscribe: false, forceRefetch: true }),
   );
-  if (isSuccess && isSameSession()) {
+  if (!isSuccess) {
+    onFailure();
+  } else if (isSameSession()) {
     dispatch(favouritesReceived(data.items.map((favourite) => favourite.symbol)));
   }
 }
@@ -47,11 +56,12 @@ async function syncFavourites({ dispatch, getState }) {
 /** Keeps favourites in storage and, while signed in, on the server. A visitor's join the account on sign-in. */
 export async function startFavouritesSync(dependencies) {
   const { store } = dependencies;
+  const scheduleRetry = debounce(enqueueSync, RETRY_DELAY_MS);
   let lastSync = Promise.resolve();
 
   function enqueueSync() {
     if (selectIsLive(store.getState())) {
-      lastSync = lastSync.then(() => syncFavourites(store));
+      lastSync = lastSync.then(() => syncFavourites(store, scheduleRetry));
     }
   }
 
@@ -68,6 +78,7 @@ export async function startFavouritesSync(dependencies) {
         enqueueSync();
       }
     }),
+    () => lastSync.then(scheduleRetry.cancel),
   ];
   enqueueSync();
   return () => stopFunctions.forEach((stop) => stop());

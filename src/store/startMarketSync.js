@@ -1,6 +1,6 @@
 import { api } from '../api';
 import { catalogRestored, catalogSlice } from './catalogSlice';
-import { selectIsLive } from './connectionSlice';
+import { selectCanConnect, selectIsLive } from './connectionSlice';
 import { pricesRestored, selectCacheablePrices } from './marketDataSlice';
 import { observeStore } from './observeStore';
 import { startStateCache } from './startStateCache';
@@ -35,16 +35,25 @@ export async function startMarketSync(dependencies) {
     }),
   ]);
 
-  const dispatchIfLive = (action) => selectIsLive(store.getState()) && store.dispatch(action);
-  const refreshTimer = setInterval(
-    () => dispatchIfLive(fetchEndpoints(CATALOG_ENDPOINT_NAMES)),
-    CATALOG_REFRESH_INTERVAL_MS,
-  );
+  function refreshMarketDataIfLive() {
+    if (selectIsLive(store.getState())) {
+      store.dispatch(refreshMarketData());
+    }
+  }
+
+  /** Also runs while the socket is down, where its response is what ends the offline state. */
+  function pollCatalog() {
+    if (selectCanConnect(store.getState())) {
+      store.dispatch(fetchEndpoints(CATALOG_ENDPOINT_NAMES));
+    }
+  }
+
+  const refreshTimer = setInterval(pollCatalog, CATALOG_REFRESH_INTERVAL_MS);
   const stopFunctions = [
     ...stopCacheFunctions,
-    observeStore(store, selectIsLive, () => dispatchIfLive(refreshMarketData())),
+    observeStore(store, selectIsLive, refreshMarketDataIfLive),
     () => clearInterval(refreshTimer),
   ];
-  dispatchIfLive(refreshMarketData());
+  refreshMarketDataIfLive();
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -19,13 +19,22 @@ export async function startStateCache(
     crashReporter.captureError(error);
   }
 
-  const writeValue = throttle((value) => {
-    storage.setItem(storageKey, JSON.stringify(value)).catch(crashReporter.captureError);
-  }, writeIntervalMs);
+  let writtenValue = selectValue(store.getState());
+
+  function writeChangedValue() {
+    const value = selectValue(store.getState());
+    if (value !== writtenValue) {
+      writtenValue = value;
+      storage.setItem(storageKey, JSON.stringify(value)).catch(crashReporter.captureError);
+    }
+  }
+
+  const scheduleWrite = throttle(writeChangedValue, writeIntervalMs);
   const stopFunctions = [
-    observeStore(store, selectValue, writeValue),
-    observeStore(store, selectIsLive, writeValue.flush),
-    writeValue.cancel,
+    observeStore(store, selectValue, scheduleWrite),
+    // `scheduleWrite.flush` would leave a timer running that `cancel` can no longer clear.
+    observeStore(store, selectIsLive, writeChangedValue),
+    scheduleWrite.cancel,
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

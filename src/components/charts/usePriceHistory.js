@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useListCandlesQuery } from '../../api';
 import { useTickerField } from '../../hooks/useMarketData';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 
 const HOUR_MS = 3_600_000;
 const POLLING_INTERVAL_MS = 60_000;
@@ -50,6 +51,7 @@ export function usePriceHistory(symbol, range) {
       refetchOnMountOrArgChange: MAX_CACHE_AGE_SECONDS,
     },
   );
+  useRefetchOnFocus(query.refetch);
   const candles = query.currentData?.items;
   const endMs = query.fulfilledTimeStamp;
   const currentData = useMemo(

@@ -19,7 +19,7 @@ import { MarketsTopBar } from './MarketsTopBar';
 import { SortHeader } from './SortHeader';
 import { useMarketList } from './useMarketList';
 
-const SPARKLINE_POLLING_INTERVAL_MS = 300_000;
+const SPARKLINE_MAX_AGE_SECONDS = 300;
 
 // FlashList's default would scroll after a row that changes its rank.
 const SCROLL_ANCHORING = { disabled: true };
@@ -64,7 +64,9 @@ export function MarketsScreen() {
   const hasSparklines = !useIsNarrowScreen();
 
   const sparklinesQuery = api.endpoints.listSparklines.useQuerySubscription(undefined, {
-    pollingInterval: useIsFocused() ? SPARKLINE_POLLING_INTERVAL_MS : 0,
+    skip: !useIsFocused(),
+    pollingInterval: SPARKLINE_MAX_AGE_SECONDS * 1_000,
+    refetchOnMountOrArgChange: SPARKLINE_MAX_AGE_SECONDS,
   });
   const refreshScreen = () => Promise.all([marketsQuery.refetch(), sparklinesQuery.refetch()]);
   const refreshControl = usePullToRefresh(refreshScreen);

@@ -6,6 +6,12 @@ const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const INVALID_SESSION_CLOSE_CODE = 4401;
 
+function discardWebSocket(webSocket) {
+  // Android ignores close() during the handshake, so a socket that opens later is closed again.
+  Object.assign(webSocket, { onopen: () => webSocket.close(), onmessage: null, onclose: null });
+  webSocket.close();
+}
+
 /**
  * Creates a WebSocket client that reconnects with exponential backoff and replays its subscriptions.
  * @param {() => WebSocket} options.openWebSocket
@@ -80,7 +86,7 @@ export function createSocketClient({
     clearTimeout(retryTimer);
     restartStaleTimer.cancel();
     if (webSocket) {
-      Object.assign(webSocket, { onopen: null, onmessage: null, onclose: null }).close();
+      discardWebSocket(webSocket);
     }
     webSocket = null;
     isOpen = false;

@@ -110,6 +110,15 @@ describe('reconnection', () => {
     expect(await measureRetryDelayMs(socket)).toBe(1_000);
   });
 
+  test('a discarded socket is closed when its handshake completes', async () => {
+    const { client, socket } = await connectClient();
+    client.connect();
+    client.disconnect();
+    const close = jest.spyOn(socket.connections[1].webSocket, 'close');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(close).toHaveBeenCalledTimes(1);
+  });
+
   test('disconnect cancels a pending retry', async () => {
     const { client, socket } = await connectClient();
     socket.dropConnection();

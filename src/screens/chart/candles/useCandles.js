@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { createPagedQueryHook } from '../../../api';
 import { useChannel } from '../../../hooks/useChannel';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { selectTrades } from '../../../store/marketDataSlice';
 import { observeStore } from '../../../store/observeStore';
 import { addTrades } from './liveCandles';
@@ -44,6 +45,7 @@ export function useCandles(symbol, interval) {
     { symbol, interval, limit: PAGE_SIZE },
     { refetchOnMountOrArgChange: true },
   );
+  useRefetchOnFocus(query.refetch);
   const liveCandles = useLiveCandles(symbol, interval, query.currentData?.pages[0]);
   const currentData = useMemo(
     () => (liveCandles ? liveCandles.concat(query.items.slice(1)) : query.items),
