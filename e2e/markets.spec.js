@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, getVisibleText, openTab, test } from './support/fixtures.js';
 import { getCandleChart, getMarketRow, openFullChart } from './support/markets.js';
 import { openAsVisitor } from './support/openAsVisitor.js';
 import { getButton, getInput, getScaledPrice } from './support/trading.js';
@@ -27,6 +27,40 @@ test('a trade reaches the market row and the last candle of a visitor', async ({
   await expect(getCandleChart(page)).toHaveAccessibleName(
     new RegExp(`close ${await raisePrice(server.api)}\\.`),
   );
+});
+
+test('the market list keeps its scroll position across a tab switch', async ({ page }) => {
+  await openAsVisitor(page);
+  await getButton(page, 'Sort by Name').click();
+  const row = getMarketRow(page, 'XRP/USDT');
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(row).toBeInViewport({ timeout: 1_000 });
+  }).toPass();
+
+  await openTab(page, 'Futures');
+  await expect(row).toBeHidden();
+  await openTab(page, 'Markets');
+
+  await expect(row).toBeInViewport();
+});
+
+test('the chart shows a trade that was made in airplane mode', async ({
+  page,
+  context,
+  server,
+}) => {
+  await openAsVisitor(page);
+  await getInput(page, 'Search coins').fill('bnb');
+  await getMarketRow(page, 'BNB/USDT').click();
+  await openFullChart(page);
+  await context.setOffline(true);
+  await expect(getVisibleText(page, 'You are offline').last()).toBeVisible();
+
+  const expectedPrice = await raisePrice(server.api);
+  await context.setOffline(false);
+
+  await expect(getCandleChart(page)).toHaveAccessibleName(new RegExp(`close ${expectedPrice}\\.`));
 });
 
 test('a favourite is stored on the account', async ({ page, signInTrader }) => {

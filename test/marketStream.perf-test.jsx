@@ -89,6 +89,7 @@ test.each([
     printResult(
       `${target.name} at ${FRAMES_PER_SECOND} frames/s: ${result.scenarioCommitCount} commits/s (target 4)`,
     );
+    expect(result.scenarioCommitCount).toBeGreaterThan(0);
     expect(result.scenarioCommitCount).toBeLessThanOrEqual(4);
   },
   300_000,

@@ -7,7 +7,8 @@ export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsy
 
 /**
  * Measures the mount of `element` plus `scenario` with Reassure, on fake timers. Other options go to
- * `renderWithProviders`, whose result `scenario` receives.
+ * `renderWithProviders`, whose result `scenario` receives. The duration is React's render time alone:
+ * it excludes JSON parsing, reducers, selectors that run outside a render, and native drawing.
  * @returns {Promise<{ renderDurationMs: number, scenarioCommitCount: number }>}
  */
 export async function measureScreen(element, { scenario, ...renderOptions }) {

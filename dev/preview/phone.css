@@ -52,3 +52,8 @@ body,
 textarea {
   field-sizing: content;
 }
+/* An inactive tab keeps its layout, as on a phone. Without one, FlashList measures every row as 0. */
+[style*='z-index: -1'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -7,13 +7,7 @@ import {
   openFullChart,
 } from '../support/markets.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
-import {
-  captureAtBothWidths,
-  getButton,
-  getInput,
-  getScaledPrice,
-  placeOrder,
-} from '../support/trading.js';
+import { getButton, getInput, getScaledPrice, placeOrder } from '../support/trading.js';
 
 const FUNDED_USER = { balances: { USDT: '9000' } };
 
@@ -55,7 +49,7 @@ test('spot chart', async ({ page, signInTrader }) => {
   await openTab(page, 'Trade');
   await openFullChart(page);
   await expect(getButton(page, 'Dismiss')).toBeHidden();
-  await captureAtBothWidths(page, 'chart-spot');
+  await captureScreen(page, 'chart-spot');
 
   await page.getByRole('tab', { name: 'Order book' }).click();
   await selectIndicator(page, /^Bollinger/);

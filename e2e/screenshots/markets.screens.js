@@ -2,7 +2,7 @@ import { captureScreen } from '../support/captureScreen.js';
 import { expect, getVisibleText, test } from '../support/fixtures.js';
 import { dragHorizontally, getMarketRow } from '../support/markets.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
-import { captureAtBothWidths, getButton, getInput } from '../support/trading.js';
+import { getButton, getInput } from '../support/trading.js';
 
 test('market list', async ({ page, context }) => {
   await page.route('**/api/markets', async (route) => {
@@ -12,10 +12,10 @@ test('market list', async ({ page, context }) => {
   });
   await openAsVisitor(page);
   await expect(getMarketRow(page, 'BTC/USDT')).toBeVisible();
-  await captureAtBothWidths(page, 'markets-spot');
+  await captureScreen(page, 'markets-spot');
 
   await getInput(page, 'Search coins').fill('dog');
-  await captureAtBothWidths(page, 'markets-search');
+  await captureScreen(page, 'markets-search');
   await getInput(page, 'Search coins').fill('qqq');
   await captureScreen(page, 'markets-search-empty');
   await getButton(page, 'Clear search').click();
@@ -54,8 +54,8 @@ test('line chart read-out and pair sheet', async ({ page }) => {
   await page.mouse.up();
 
   await getButton(page, /^Change pair/).click();
-  await captureAtBothWidths(page, 'markets-pair-sheet');
+  await captureScreen(page, 'markets-pair-sheet');
   await getInput(page.getByRole('dialog'), 'Search coins').fill('elon');
   await getMarketRow(page.getByRole('dialog'), 'ELON/USDT').click();
-  await captureAtBothWidths(page, 'markets-long-price');
+  await captureScreen(page, 'markets-long-price');
 });

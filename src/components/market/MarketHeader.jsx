@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SYMBOL_PREFERENCES_BY_KIND } from '../../hooks/useCatalog';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTickerField } from '../../hooks/useMarketData';
 import { usePreference } from '../../hooks/usePreference';
 import { ROUTES } from '../../navigation/routeNames';
@@ -30,11 +31,17 @@ function PriceChange({ symbol }) {
 export const MarketHeader = memo(function MarketHeader({ market }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const [, setSymbol] = usePreference(SYMBOL_PREFERENCES_BY_KIND[market.kind]);
   return (
     <View style={styles.header}>
       <View style={styles.summary}>
-        <PairSelector market={market} onSelect={({ symbol }) => setSymbol(symbol)} />
+        <PairSelector
+          market={market}
+          variant={isNarrow ? 'headline' : 'title'}
+          hasBadge={!isNarrow}
+          onSelect={({ symbol }) => setSymbol(symbol)}
+        />
         {market.status === 'halted' ? (
           <Badge label={t('markets.halted')} tone="accent" />
         ) : (
@@ -53,5 +60,5 @@ export const MarketHeader = memo(function MarketHeader({ market }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', paddingLeft: GUTTER, paddingRight: 5 },
-  summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: 6 },
 });

@@ -16,6 +16,8 @@ import { MarketSparkline } from './MarketSparkline';
 export const CHANGE_COLUMN_WIDTH = 74;
 export const COLUMN_GAP = 10;
 
+const SPARKLINE_WIDTH = 48;
+
 function ChangePill({ label, tone, style }) {
   const { colors } = useTheme();
   return (
@@ -75,7 +77,7 @@ export const MarketRow = memo(function MarketRow({
         <MarketSparkline
           symbol={market.symbol}
           changePct={ticker?.changePct}
-          width={48}
+          width={SPARKLINE_WIDTH}
           height={24}
           style={styles.sparkline}
         />
@@ -101,12 +103,21 @@ const styles = StyleSheet.create({
     gap: COLUMN_GAP,
     minHeight: HEIGHTS.listRow,
     paddingHorizontal: GUTTER,
+    paddingVertical: 4,
   },
-  name: { flex: 1, gap: 1, marginRight: -6 },
+  // When the row lacks width, the sparkline shrinks first, then the change wraps below the price.
+  name: { gap: 1, maxWidth: '50%', marginRight: 'auto' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
-  sparkline: { marginRight: -6 },
-  figures: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP },
-  stackedFigures: { alignItems: 'flex-end', gap: 2 },
+  sparkline: { flex: 1, maxWidth: SPARKLINE_WIDTH, marginHorizontal: -6 },
+  figures: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: COLUMN_GAP,
+  },
+  stackedFigures: { flexShrink: 1, alignItems: 'flex-end', gap: 2 },
   priceColumn: { alignItems: 'flex-end', minWidth: 80 },
   stackedPill: { minHeight: 20, borderRadius: RADII.badge },
   pill: {

@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable';
 import { PairSheet } from './PairSheet';
 
 /** The name of `market` as a button that opens the pair sheet. */
-export function PairSelector({ market, variant = 'title', onSelect }) {
+export function PairSelector({ market, variant = 'title', hasBadge = true, onSelect }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pair = formatPairName(market.symbol);
@@ -31,7 +31,7 @@ export function PairSelector({ market, variant = 'title', onSelect }) {
         >
           {pair}
         </AppText>
-        {market.kind === 'futures' && <Badge label={t('markets.perpetual')} />}
+        {hasBadge && market.kind === 'futures' && <Badge label={t('markets.perpetual')} />}
         <Icon icon={ChevronDown} size={18} />
       </Touchable>
       <PairSheet

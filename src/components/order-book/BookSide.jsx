@@ -1,10 +1,12 @@
+import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTheme } from '../../theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { MAX_FONT_SCALE, useTheme } from '../../theme';
 import { formatMarketQty } from '../../utils/formatMarketQty';
 import { hasLongPrices } from '../../utils/hasLongPrices';
 import { UNKNOWN_VALUE } from '../../utils/numberFormatters';
@@ -14,6 +16,9 @@ import { Touchable } from '../Touchable';
 import { BOOK_SIDE_COLORS } from './bookLevels';
 
 const FULL_BAR_WIDTH = 100;
+
+// The narrowest window in which a condensed row fits beside the order form at fontScale=1.
+const MIN_WINDOW_WIDTH = 290;
 
 function Cell(textProps) {
   return (
@@ -28,18 +33,30 @@ function Cell(textProps) {
   );
 }
 
-const LevelRow = memo(function LevelRow({ market, onSelect, style, ...level }) {
+const LevelRow = memo(function LevelRow({
+  market,
+  onSelect,
+  style,
+  cellStyle,
+  maxFontScale,
+  ...level
+}) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const price = formatters.formatPrice(level.price, market);
   const qty = formatMarketQty(formatters, level.qty, market);
-  const cellStyle = hasLongPrices(market) && styles.condensedCell;
   const cells = (
     <>
-      <Cell color={BOOK_SIDE_COLORS[level.side].text} style={cellStyle}>
+      <Cell
+        color={BOOK_SIDE_COLORS[level.side].text}
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.price, cellStyle]}
+      >
         {price}
       </Cell>
-      <Cell style={[styles.qty, cellStyle]}>{qty}</Cell>
+      <Cell maxFontSizeMultiplier={maxFontScale} style={[styles.qty, cellStyle]}>
+        {qty}
+      </Cell>
     </>
   );
   if (!onSelect) {
@@ -92,6 +109,8 @@ export function BookSide({
   onSelectLevel,
   rowStyle,
 }) {
+  const cellStyle = (useIsNarrowScreen() || hasLongPrices(market)) && styles.condensedCell;
+  const maxFontScale = clamp(useWindowDimensions().width / MIN_WINDOW_WIDTH, 1, MAX_FONT_SCALE);
   const levelIndexes = isBestLast ? range(rowCount).reverse() : range(rowCount);
   const rows = levelIndexes.map((levelIndex) => levels[levelIndex]);
   return (
@@ -108,6 +127,8 @@ export function BookSide({
             key={rowIndex}
             market={market}
             style={rowStyle}
+            cellStyle={cellStyle}
+            maxFontScale={maxFontScale}
             onSelect={onSelectLevel}
             {...level}
           />
@@ -131,6 +152,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 2,
   },
+  price: { flexShrink: 0 },
   qty: { flexShrink: 1, textAlign: 'right' },
   condensedCell: { fontSize: 11, letterSpacing: -0.6 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -88,6 +88,12 @@ export function ChartScreen() {
   const { t } = useTranslation();
   const marketsQuery = useMarkets();
   const market = useMarket(useRoute().params.symbol);
+
+  // On iOS the default back swipe starts within 50 points of the edge, and would take the chart's pan.
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({ gestureResponseDistance: GUTTER });
+  }, [navigation]);
 
   return (
     <Screen>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   createCandles,
   createList,
@@ -8,9 +9,10 @@ import {
   MARKET_ROUTES,
 } from '../../../test/marketFixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { TABS } from '../../navigation/routeNames';
+import { ROUTES, TABS } from '../../navigation/routeNames';
 import { ChartScreen } from './ChartScreen';
 
+const CANDLE_INTERVAL_MS = 900_000;
 const CANDLES = createCandles({ candleCount: 300 }).reverse();
 
 const findChart = () => screen.findByLabelText(/^Candle chart/);
@@ -47,6 +49,11 @@ function startGesture(testId, event) {
   });
 }
 
+async function refocusScreen(navigationRef) {
+  await act(async () => navigationRef.navigate(ROUTES.profile));
+  await act(async () => navigationRef.goBack());
+}
+
 const listCandleQueries = (fakeApi) =>
   fakeApi.listRequests('GET /markets/BTC-USDT/candles').map((request) => request.query);
 
@@ -69,6 +76,31 @@ test('panning toward the oldest candle requests the next page', async () => {
   await waitFor(() =>
     expect(listCandleQueries(fakeApi).map((query) => query.cursor)).toEqual([undefined, 'older']),
   );
+});
+
+test('the candles are requested again when the screen regains focus', async () => {
+  const { fakeApi, navigationRef } = await renderChart();
+  await refocusScreen(navigationRef);
+  await waitFor(() => expect(listCandleQueries(fakeApi)).toHaveLength(2));
+});
+
+test('a view of the past moves to the oldest candles when a refetch drops its own', async () => {
+  const { fakeApi, navigationRef } = await renderChart();
+  await startGesture('candle-pan', { translationX: 700 });
+  await screen.findByLabelText('Go to the latest candle');
+  const endMs = Date.parse(CANDLES[0].openTime) + 250 * CANDLE_INTERVAL_MS;
+  const laterCandles = createCandles({ candleCount: 300, endMs }).reverse();
+  laterCandles[0].close = '64001';
+  fakeApi.routes['GET /markets/BTC-USDT/candles'] = createList(laterCandles);
+
+  await refocusScreen(navigationRef);
+  await screen.findByLabelText(/close 64,001\.0/);
+
+  // 300 candles of 7 points, less the plot's 318 points.
+  await waitFor(() => {
+    const [{ translateX }] = getAnimatedStyle(screen.getByTestId('candle-layer')).transform;
+    expect(translateX).toBeCloseTo(1_782);
+  });
 });
 
 test('a long press shows the values of the candle under the finger', async () => {

@@ -2,19 +2,21 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { buildLinePath, buildRectanglePath } from '../../../components/charts/chartGeometry';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from '../../../theme';
-import { CHART_HEIGHT, isRisingCandle, VOLUME_BASELINE_Y, VOLUME_PANE_HEIGHT } from './chartLayout';
-import { listTimeTicks } from './timeTicks';
+import { FONT_FAMILIES, useTheme } from '../../../theme';
+import {
+  CHART_HEIGHT,
+  getCenterX,
+  isRisingCandle,
+  VOLUME_BASELINE_Y,
+  VOLUME_PANE_HEIGHT,
+} from './chartLayout';
+import { TimeLabels } from './TimeLabels';
 
-// Room to the right of the newest candle for its fill marker and time label.
+// Room to the right of the newest candle for its fill marker.
 const RIGHT_OVERHANG = 8;
 const BODY_WIDTH_RATIO = 0.7;
 const MARKER_RADIUS = 7;
 const MARKER_OFFSET = MARKER_RADIUS + 4;
-
-const getCenterX = (layout, index) =>
-  (layout.drawnCandles.length - index - 0.5) * layout.candleWidth;
 
 /** Draws all candles of one direction as one path, and their volume bars as another. */
 function CandlePaths({ layout, isRising, color }) {
@@ -95,7 +97,6 @@ export const CandleDrawing = memo(function CandleDrawing({
   fillSidesByOpenTime,
 }) {
   const { colors } = useTheme();
-  const { formatDate, formatTime } = useFormatters();
   const { drawnCandles, candleWidth, indicatorLines } = layout;
   return (
     <Svg width={drawnCandles.length * candleWidth + RIGHT_OVERHANG} height={CHART_HEIGHT}>
@@ -114,19 +115,7 @@ export const CandleDrawing = memo(function CandleDrawing({
           />
         )),
       )}
-      {listTimeTicks(drawnCandles, interval, candleWidth).map(({ index, time, isDayStart }) => (
-        <Text
-          key={time}
-          x={getCenterX(layout, index)}
-          y={CHART_HEIGHT - 5}
-          textAnchor="middle"
-          fontSize={TEXT_VARIANTS.micro.fontSize}
-          fontFamily={FONT_FAMILIES.regular}
-          fill={colors.textMuted}
-        >
-          {isDayStart ? formatDate(time) : formatTime(time)}
-        </Text>
-      ))}
+      <TimeLabels layout={layout} interval={interval} />
     </Svg>
   );
 });

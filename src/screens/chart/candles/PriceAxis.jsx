@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RADII, useTheme } from '../../../theme';
-import { PRICE_PANE_HEIGHT, TAG_HEIGHT } from './chartLayout';
+import { estimateLabelWidth, PRICE_PANE_HEIGHT, TAG_HEIGHT } from './chartLayout';
 
-const CHARACTER_WIDTH = 6.8;
 const AXIS_PADDING = 18;
 
 // Keeps the fill marker of the newest candle clear of the axis, which covers the drawing.
 const PLOT_MARGIN = 8;
 
 export const getAxisWidth = (priceLabel) =>
-  Math.round(priceLabel.length * CHARACTER_WIDTH + AXIS_PADDING);
+  Math.round(estimateLabelWidth(priceLabel) + AXIS_PADDING);
 
 /** Returns the top of a tag centred on `y`, kept inside the price pane. */
 export const getTagTop = (y) => clamp(y - TAG_HEIGHT / 2, 0, PRICE_PANE_HEIGHT - TAG_HEIGHT);

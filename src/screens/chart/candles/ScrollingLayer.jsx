@@ -17,7 +17,10 @@ export function ScrollingLayer({ layout, plotWidth, scrollOffset, candleWidth, c
   }));
   const drawingLeft = plotWidth - layout.endIndex * layout.candleWidth;
   return (
-    <Animated.View style={[styles.layer, { width: plotWidth }, viewportStyle]}>
+    <Animated.View
+      testID="candle-layer"
+      style={[styles.layer, { width: plotWidth }, viewportStyle]}
+    >
       <View
         style={[
           styles.layer,

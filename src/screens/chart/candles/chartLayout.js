@@ -16,6 +16,7 @@ const PRICE_PANE_INSET = 20;
 const MIN_PRICE_RANGE_IN_TICKS = 8;
 const PRICE_TICK_COUNT = 4;
 const TICK_LABEL_HALF_HEIGHT = 7;
+const LABEL_CHARACTER_WIDTH = 6.8;
 
 function createPriceAxis(prices, tickSize) {
   const [minPrice, maxPrice] = getExtent(prices);
@@ -57,6 +58,7 @@ export function createChartLayout({ candles, viewport, plotWidth, indicator, tic
     firstIndex,
     startIndex,
     endIndex,
+    plotWidth,
     candleWidth,
     drawnCandles,
     indicatorLines,
@@ -66,3 +68,22 @@ export function createChartLayout({ candles, viewport, plotWidth, indicator, tic
 }
 
 export const isRisingCandle = (candle) => Number(candle.close) >= Number(candle.open);
+
+export const estimateLabelWidth = (label) => label.length * LABEL_CHARACTER_WIDTH;
+
+/** Returns the x of `layout.drawnCandles[index]` in the drawing, which includes the overscan. */
+export const getCenterX = (layout, index) =>
+  (layout.drawnCandles.length - index - 0.5) * layout.candleWidth;
+
+/** Tells whether `label`, centred on `layout.drawnCandles[index]`, is visible in full. */
+export function isLabelInsidePlot(
+  { startIndex, firstIndex, candleWidth, plotWidth },
+  index,
+  label,
+) {
+  const distanceFromRight = (startIndex + index + 0.5 - firstIndex) * candleWidth;
+  // The scroll offset exceeds `firstIndex` by up to one candle, which moves the label to the right.
+  const rightMargin = distanceFromRight - candleWidth;
+  const leftMargin = plotWidth - distanceFromRight;
+  return Math.min(leftMargin, rightMargin) >= estimateLabelWidth(label) / 2;
+}

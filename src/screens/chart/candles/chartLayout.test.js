@@ -1,5 +1,5 @@
 import { createCandles } from '../../../../test/marketFixtures';
-import { createChartLayout } from './chartLayout';
+import { createChartLayout, isLabelInsidePlot } from './chartLayout';
 import { listTimeTicks } from './timeTicks';
 
 const createLayout = (candles) =>
@@ -36,4 +36,13 @@ test('time ticks fall on round local hours', () => {
     '03:00',
     '00:00',
   ]);
+});
+
+test.each([
+  { position: 'at the right edge', index: 1, isInside: false },
+  { position: 'in the middle', index: 20, isInside: true },
+  { position: 'at the left edge', index: 44, isInside: false },
+])('isLabelInsidePlot is $isInside for a label $position', ({ index, isInside }) => {
+  const layout = createLayout(createCandles({ candleCount: 200 }));
+  expect(isLabelInsidePlot(layout, index, '09:00')).toBe(isInside);
 });

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import takeWhile from 'lodash/takeWhile';
+import { useLayoutEffect, useRef, useState } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
@@ -13,7 +14,7 @@ import {
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import {
   LONG_PRESS_DURATION_MS,
   PAN_ACTIVE_OFFSET_X,
@@ -26,16 +27,16 @@ const MIN_CANDLE_WIDTH = 2.5;
 const MAX_CANDLE_WIDTH = 28;
 const INITIAL_VIEWPORT = { firstIndex: 0, candleWidth: 7 };
 
-/** Keeps a view of the past on the same candles when new ones shift their indexes. */
-function useScrollAnchor(candles, scrollOffset) {
+/** Calls the worklet `onShift` with the number of candles that were added before the newest one. */
+function useIndexShift(candles, onShift) {
   const newestOpenTimeRef = useRef(candles[0].openTime);
-  useEffect(() => {
-    const addedCount = candles.findIndex((candle) => candle.openTime === newestOpenTimeRef.current);
+  useLayoutEffect(() => {
+    const addedCandles = takeWhile(candles, ({ openTime }) => openTime > newestOpenTimeRef.current);
     newestOpenTimeRef.current = candles[0].openTime;
-    if (addedCount > 0 && scrollOffset.get() >= 1) {
-      scrollOffset.set(scrollOffset.get() + addedCount);
+    if (addedCandles.length > 0) {
+      scheduleOnUI(onShift, addedCandles.length);
     }
-  }, [candles, scrollOffset]);
+  }, [candles, onShift]);
 }
 
 /**
@@ -50,7 +51,6 @@ export function useChartViewport({ candles, plotWidth }) {
   const crosshairPoint = useSharedValue({ x: 0, y: 0 });
   const [viewport, setViewport] = useState(INITIAL_VIEWPORT);
   const [crosshair, setCrosshair] = useState(null);
-  useScrollAnchor(candles, scrollOffset);
 
   useAnimatedReaction(
     () => ({
@@ -87,6 +87,14 @@ export function useChartViewport({ candles, plotWidth }) {
     crosshairPoint.set({ x, y });
     scheduleOnRN(setCrosshair, { index, x, y });
   }
+
+  // A view of the past stays on its candles, or on the oldest ones if a refetch has dropped them.
+  useIndexShift(candles, (addedCount) => {
+    'worklet';
+    if (scrollOffset.get() >= 1) {
+      scrollBy(addedCount);
+    }
+  });
 
   const panGesture = usePanGesture({
     testID: 'candle-pan',

@@ -1,0 +1,30 @@
+import { Text } from 'react-native-svg';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from '../../../theme';
+import { CHART_HEIGHT, getCenterX, isLabelInsidePlot } from './chartLayout';
+import { listTimeTicks } from './timeTicks';
+
+/** The time axis. A label that an edge of the plot would clip is omitted. */
+export function TimeLabels({ layout, interval }) {
+  const { colors } = useTheme();
+  const { formatDate, formatTime } = useFormatters();
+  return listTimeTicks(layout.drawnCandles, interval, layout.candleWidth)
+    .map((tick) => ({
+      ...tick,
+      label: tick.isDayStart ? formatDate(tick.time) : formatTime(tick.time),
+    }))
+    .filter(({ index, label }) => isLabelInsidePlot(layout, index, label))
+    .map(({ index, time, label }) => (
+      <Text
+        key={time}
+        x={getCenterX(layout, index)}
+        y={CHART_HEIGHT - 5}
+        textAnchor="middle"
+        fontSize={TEXT_VARIANTS.micro.fontSize}
+        fontFamily={FONT_FAMILIES.regular}
+        fill={colors.textMuted}
+      >
+        {label}
+      </Text>
+    ));
+}
