@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { captureScreen } from './captureScreen.js';
 import { expect } from './fixtures.js';
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -37,13 +36,4 @@ export async function enterLeverage(page, leverage) {
 export async function dismissOrderResult(page, expectedTitle) {
   await expect(page.getByRole('heading', { name: expectedTitle })).toBeVisible();
   await getButton(page, 'Done').click();
-}
-
-/** Captures the screen as `name`, and on the narrowest supported phone as `name`-320. */
-export async function captureAtBothWidths(page, name) {
-  const viewportSize = page.viewportSize();
-  await captureScreen(page, name);
-  await page.setViewportSize({ width: 320, height: 632 });
-  await captureScreen(page, `${name}-320`);
-  await page.setViewportSize(viewportSize);
 }
