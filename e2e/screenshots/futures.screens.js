@@ -105,6 +105,10 @@ test('halted futures market', async ({ page, server, signInTrader }) => {
   });
   await setStatus('halted');
   try {
+    // The app fetches market statuses on reconnecting, and otherwise only once a minute.
+    await page.context().setOffline(true);
+    await expect(page.getByRole('status').filter({ hasText: 'You are offline' })).toBeVisible();
+    await page.context().setOffline(false);
     await openTab(page, 'Futures');
     await expect(getButton(page, 'Trading is paused')).toBeVisible();
     await getButton(page, 'Close').scrollIntoViewIfNeeded();
