@@ -11,12 +11,13 @@ export function SupportButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigateSignedIn = useNavigateSignedIn();
-  const hasUnreadReplies = useUnreadReplyCount() > 0;
+  const unreadCount = useUnreadReplyCount();
+  const hasUnreadReplies = unreadCount > 0;
   return (
     <View>
       <IconButton
         icon={Headset}
-        label={t('common.support')}
+        label={hasUnreadReplies ? t('support.unreadButtonLabel', { unreadCount }) : t('common.support')}
         onPress={() => navigateSignedIn(ROUTES.support)}
       />
       {hasUnreadReplies && <View style={styles.unreadDot} />}

@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { createStylesHook, RADII } from '../theme';
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ProgressBar } from './ProgressBar';
 import { Touchable } from './Touchable';
@@ -28,10 +27,7 @@ function FailureOverlay({ upload, onRetry }) {
       style={[styles.overlay, styles.failure]}
       onPress={() => onRetry(upload.key)}
     >
-      <Icon icon={RotateCw} size={18} color="sell" />
-      <AppText variant="micro" weight="semibold" color="sell" align="center">
-        {t('common.retry')}
-      </AppText>
+      <Icon icon={RotateCw} color="sell" />
     </Touchable>
   );
 }

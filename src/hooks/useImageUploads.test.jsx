@@ -1,9 +1,9 @@
 import { MAX_UPLOAD_BYTES } from '@daric/trading-rules/uploads';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildPickedImage, mockUploadRequests } from '../../test/mockUploadRequests';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { getErrorCode } from '../api';
-import { selectIsSignedIn } from '../store/sessionSlice';
+import { selectIsSignedIn, signedOut } from '../store/sessionSlice';
 import { useImageUploads } from './useImageUploads';
 
 async function startUpload(image = buildPickedImage()) {
@@ -38,6 +38,19 @@ test('removing an upload aborts its request', async () => {
   const { hook, requests } = await startUpload();
   await act(async () => hook.current.removeUpload(hook.current.uploads[0].key));
   expect(requests[0].isAborted).toBe(true);
+  expect(hook.current.uploads).toEqual([]);
+});
+
+test('unmounting aborts an upload that has no retainedDraftKey', async () => {
+  const { requests } = await startUpload();
+  await screen.unmountAsync();
+  expect(requests[0].isAborted).toBe(true);
+});
+
+test('an upload that finishes after a sign-out is discarded', async () => {
+  const { hook, requests, store } = await startUpload();
+  await act(async () => store.dispatch(signedOut()));
+  await act(async () => requests[0].respond(200, { id: 'upload-1' }));
   expect(hook.current.uploads).toEqual([]);
 });
 

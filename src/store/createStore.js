@@ -9,6 +9,7 @@ import { notificationsSlice } from './notificationsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { supportSlice } from './supportSlice';
+import { uploadsSlice } from './uploadsSlice';
 
 const reducer = combineSlices(
   api,
@@ -21,6 +22,7 @@ const reducer = combineSlices(
   preferencesSlice,
   sessionSlice,
   supportSlice,
+  uploadsSlice,
 );
 
 /** Thunks and the base query receive `{ config, services }` as their extra argument. */

@@ -5,6 +5,8 @@ const EMPTY_REQUEST_DRAFT = { category: null, reference: null, subject: '', desc
 
 const initialState = {
   requestDraft: EMPTY_REQUEST_DRAFT,
+  /** `{ fields, clientRequestId }` of the draft's latest submission. */
+  lastSubmission: null,
   /** Composer texts by request id. */
   messageDrafts: {},
   /** Messages by `clientMessageId`: unsent ones, which have no `id`, and those that arrived live. */
@@ -16,11 +18,21 @@ export const supportSlice = createSlice({
   name: 'support',
   initialState,
   reducers: {
+    /** `params` are the route's. Those of an earlier visit remain only with text that the trader typed. */
+    requestFormOpened(state, { payload: params }) {
+      const hasText = state.requestDraft.subject !== '' || state.requestDraft.description !== '';
+      const draft = hasText ? state.requestDraft : EMPTY_REQUEST_DRAFT;
+      state.requestDraft = params ? { ...draft, reference: null, ...params } : draft;
+    },
     requestDraftChanged(state, { payload: changes }) {
       Object.assign(state.requestDraft, changes);
     },
+    requestSubmitted(state, { payload: submission }) {
+      state.lastSubmission = submission;
+    },
     requestDraftCleared(state) {
       state.requestDraft = EMPTY_REQUEST_DRAFT;
+      state.lastSubmission = null;
     },
     messageDraftChanged(state, { payload: { requestId, text } }) {
       state.messageDrafts[requestId] = text;
@@ -38,17 +50,20 @@ export const supportSlice = createSlice({
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectRequestDraft: (support) => support.requestDraft,
+    selectLastSubmission: (support) => support.lastSubmission,
     selectMessageDraft: (support, requestId) => support.messageDrafts[requestId] ?? '',
     selectLocalMessages: (support) => support.localMessages,
   },
 });
 
 export const {
+  requestFormOpened,
   requestDraftChanged,
+  requestSubmitted,
   requestDraftCleared,
   messageDraftChanged,
   localMessageChanged,
   localMessageDiscarded,
 } = supportSlice.actions;
-export const { selectRequestDraft, selectMessageDraft, selectLocalMessages } =
+export const { selectRequestDraft, selectLastSubmission, selectMessageDraft, selectLocalMessages } =
   supportSlice.selectors;

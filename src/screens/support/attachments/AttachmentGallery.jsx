@@ -1,7 +1,7 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Keyboard, StyleSheet, View } from 'react-native';
 import { Icon, Touchable } from '../../../components';
 import { createStylesHook, RADII } from '../../../theme';
 import { ImageViewer } from './ImageViewer';
@@ -21,6 +21,12 @@ function Thumbnail({ uploadId, label, onPress }) {
 export function AttachmentGallery({ uploadIds }) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState(null);
+
+  function openViewer(index) {
+    Keyboard.dismiss();
+    setOpenIndex(index);
+  }
+
   return (
     <View style={useStyles().row}>
       {uploadIds.map((uploadId, index) => (
@@ -28,7 +34,7 @@ export function AttachmentGallery({ uploadIds }) {
           key={uploadId}
           uploadId={uploadId}
           label={t('support.thread.openScreenshot', { position: index + 1 })}
-          onPress={() => setOpenIndex(index)}
+          onPress={() => openViewer(index)}
         />
       ))}
       {openIndex !== null && (

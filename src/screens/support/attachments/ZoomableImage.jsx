@@ -7,60 +7,53 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS } from '../../../theme';
+import { IDENTITY_TRANSFORM, panImage, zoomImage } from './imageTransform';
 
-const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
-
-/** Keeps the scaled image over the whole viewport along one axis. */
-function clampOffset(offset, viewportLength, scale) {
-  'worklet';
-  const maxOffset = (viewportLength * (scale - 1)) / 2;
-  return clamp(offset, -maxOffset, maxOffset);
-}
+const MAX_TAP_DISTANCE = 32;
 
 /** An image that zooms on a pinch or a double tap, and pans while zoomed. */
 export function ZoomableImage({ source, label, onError }) {
   const viewport = useSharedValue({ width: 0, height: 0 });
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const transform = useSharedValue(IDENTITY_TRANSFORM);
 
   const pinchGesture = usePinchGesture({
-    onUpdate: ({ scaleChange }) => {
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
+      const scale = transform.get().scale * scaleChange;
+      transform.set(zoomImage(transform.get(), viewport.get(), { x: focalX, y: focalY }, scale));
     },
   });
   const panGesture = usePanGesture({
+    // By default Android follows the last pointer, which would drag the image during a pinch.
+    averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      offsetX.set(clampOffset(offsetX.get() + changeX, viewport.get().width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + changeY, viewport.get().height, scale.get()));
+      transform.set(panImage(transform.get(), viewport.get(), { x: changeX, y: changeY }));
     },
   });
   const doubleTapGesture = useTapGesture({
     numberOfTaps: 2,
-    onActivate: () => {
+    // By default a tap may travel any distance, so two quick pans would be a double tap.
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: ({ x, y }) => {
       'worklet';
-      const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      scale.set(withTiming(targetScale, { duration: ANIMATION_DURATION_MS }));
+      const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      const targetTransform = zoomImage(transform.get(), viewport.get(), { x, y }, scale);
+      transform.set(withTiming(targetTransform, { duration: ANIMATION_DURATION_MS }));
     },
   });
   const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
 
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: clampOffset(offsetX.get(), viewport.get().width, scale.get()) },
-      { translateY: clampOffset(offsetY.get(), viewport.get().height, scale.get()) },
-      { scale: scale.get() },
-    ],
-  }));
+  const zoomStyle = useAnimatedStyle(() => {
+    const { x, y, scale } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
 
   function handleLayout({ nativeEvent: { layout } }) {
     viewport.set({ width: layout.width, height: layout.height });

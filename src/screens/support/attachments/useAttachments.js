@@ -5,11 +5,14 @@ import { getErrorMessage } from '../../../api';
 import { useImageUploads } from '../../../hooks/useImageUploads';
 import { useServices } from '../../../services/ServicesContext';
 
-/** Picks and uploads the screenshots of one message. `errorMessage` is translated text. */
-export function useAttachments() {
+/**
+ * Picks and uploads the screenshots of the draft that `draftKey` names. They remain when the screen
+ * closes. `errorMessage` is translated text.
+ */
+export function useAttachments(draftKey) {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const { uploads, addImages, removeUpload, clearUploads, ...uploadState } = useImageUploads();
+  const { uploads, addImages, removeUpload, clearUploads, ...uploadState } = useImageUploads(draftKey);
   const [pickerError, setPickerError] = useState(null);
 
   async function pickImages() {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -19,10 +19,20 @@ export function NewRequestScreen() {
   const { draft, attachments, fieldErrors, submitError, isSubmitting, changeDraft, submitRequest } =
     useRequestForm();
   const descriptionRef = useRef(null);
+  const scrollViewRef = useRef(null);
+
+  // On a short screen, the error under the screenshots starts out of view.
+  useEffect(() => {
+    if (attachments.errorMessage) {
+      scrollViewRef.current.scrollToEnd();
+    }
+  }, [attachments.errorMessage]);
+
   return (
     <Screen>
       <ScreenHeader title={t('support.newRequest')} />
       <ScrollBody
+        ref={scrollViewRef}
         footer={
           <>
             <ErrorText message={fieldErrors.attachments ?? submitError} align="center" />

@@ -2,9 +2,13 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
 import { buildPickedImage, mockUploadRequests } from '../../../../test/mockUploadRequests';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { reopenScreen } from '../../../../test/reopenScreen';
 import { buildSupportRequest } from '../../../../test/supportFixtures';
 import { ROUTES } from '../../../navigation/routeNames';
 import { NewRequestScreen } from './NewRequestScreen';
+
+// An upload that a test leaves unanswered keeps its timeout running.
+jest.useFakeTimers();
 
 const CREATE_ROUTE = 'POST /support-requests';
 
@@ -26,7 +30,14 @@ async function renderFilledForm({ params, pickedImages = [] } = {}) {
     await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.supportThread));
     return fakeApi.listRequests(CREATE_ROUTE).map((request) => request.body);
   }
-  return { fakeApi, uploadRequests, submitForm };
+  return { fakeApi, navigationRef, uploadRequests, submitForm };
+}
+
+async function submitWithServerError(fakeApi) {
+  fakeApi.routes[CREATE_ROUTE] = createProblemResponse(500, 'internal_error');
+  await pressButton('Submit request');
+  await screen.findByText('Something went wrong on our side. Try again.');
+  fakeApi.routes[CREATE_ROUTE] = buildSupportRequest();
 }
 
 test('an empty form shows an error at each field', async () => {
@@ -46,11 +57,7 @@ test('sends the reference from the route params', async () => {
 
 test('a retry after a failed submit sends the same draft and clientRequestId', async () => {
   const { fakeApi, submitForm } = await renderFilledForm();
-  fakeApi.routes[CREATE_ROUTE] = createProblemResponse(500, 'internal_error');
-  await pressButton('Submit request');
-  await screen.findByText('Something went wrong on our side. Try again.');
-
-  fakeApi.routes[CREATE_ROUTE] = buildSupportRequest();
+  await submitWithServerError(fakeApi);
   const [firstBody, secondBody] = await submitForm();
   expect(secondBody).toEqual(firstBody);
 });
@@ -74,4 +81,33 @@ test('refuses a fourth screenshot and uploads the first three', async () => {
   await pressButton('Add screenshots');
   expect(screen.getByText('You can attach up to 3 screenshots.')).toBeOnTheScreen();
   expect(uploadRequests).toHaveLength(3);
+});
+
+test('a screenshot that is uploading stays in the draft when the form is reopened', async () => {
+  const { navigationRef, uploadRequests, submitForm } = await renderFilledForm({
+    pickedImages: [buildPickedImage()],
+  });
+  await pressButton('Add screenshots');
+  await reopenScreen(navigationRef);
+  await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
+  expect(await submitForm()).toMatchObject([{ attachments: ['upload-1'] }]);
+});
+
+test('the form has no screenshots after a successful submit', async () => {
+  const { navigationRef, uploadRequests, submitForm } = await renderFilledForm({
+    pickedImages: [buildPickedImage()],
+  });
+  await pressButton('Add screenshots');
+  await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
+  await submitForm();
+  await reopenScreen(navigationRef);
+  expect(screen.getByText('0 of 3')).toBeOnTheScreen();
+});
+
+test('a retry from the reopened form sends the same clientRequestId', async () => {
+  const { fakeApi, navigationRef, submitForm } = await renderFilledForm();
+  await submitWithServerError(fakeApi);
+  await reopenScreen(navigationRef);
+  const [firstBody, secondBody] = await submitForm();
+  expect(secondBody.clientRequestId).toBe(firstBody.clientRequestId);
 });

@@ -1,19 +1,19 @@
 import { MAX_MESSAGE_LENGTH, MAX_SUBJECT_LENGTH } from '@daric/trading-rules/support';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { v4 as createUuid } from 'uuid';
 import { getErrorMessage, useCreateSupportRequestMutation } from '../../../api';
 import { ROUTES } from '../../../navigation/routeNames';
 import {
   requestDraftChanged,
   requestDraftCleared,
+  requestFormOpened,
   selectRequestDraft,
 } from '../../../store/supportSlice';
 import { useAttachments } from '../attachments/useAttachments';
 import { getLengthError } from '../getLengthError';
+import { assignClientRequestId } from './assignClientRequestId';
 
 function getFieldErrors(t, { category, subject, description }, attachments) {
   return {
@@ -34,25 +34,14 @@ export function useRequestForm() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const draft = useSelector(selectRequestDraft);
-  const attachments = useAttachments();
+  const attachments = useAttachments('support-request');
   const [createRequest, { isLoading, error }] = useCreateSupportRequestMutation();
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
-  const lastAttemptRef = useRef(null);
   const fieldErrors = getFieldErrors(t, draft, attachments);
 
-  useEffect(() => {
-    if (params) {
-      dispatch(requestDraftChanged({ reference: null, ...params }));
-    }
+  useLayoutEffect(() => {
+    dispatch(requestFormOpened(params));
   }, [dispatch, params]);
-
-  /** An unchanged retry reuses the id, so that a lost reply cannot open a second request. */
-  function getClientRequestId(fields) {
-    if (!isEqual(lastAttemptRef.current?.fields, fields)) {
-      lastAttemptRef.current = { fields, clientRequestId: createUuid() };
-    }
-    return lastAttemptRef.current.clientRequestId;
-  }
 
   async function submitRequest() {
     setAreErrorsVisible(true);
@@ -60,14 +49,14 @@ export function useRequestForm() {
       return;
     }
     const fields = { ...draft, attachments: attachments.uploadIds };
-    const { data: request } = await createRequest({
-      body: { ...fields, clientRequestId: getClientRequestId(fields) },
-    });
+    const clientRequestId = dispatch(assignClientRequestId(fields));
+    const { data: request } = await createRequest({ body: { ...fields, clientRequestId } });
     if (!request) {
       return;
     }
     setAreErrorsVisible(false);
     dispatch(requestDraftCleared());
+    attachments.clearUploads();
     if (navigation.isFocused()) {
       navigation.replace(ROUTES.supportThread, { requestId: request.id });
     }

@@ -32,7 +32,7 @@ export function Composer({ requestId, onSend }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const text = useSelector((state) => selectMessageDraft(state, requestId));
-  const attachments = useAttachments();
+  const attachments = useAttachments(`support-message:${requestId}`);
 
   const hasUploads = attachments.uploads.length > 0;
   const lengthError = getLengthError(t, text, MAX_MESSAGE_LENGTH);

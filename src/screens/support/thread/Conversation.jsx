@@ -44,7 +44,11 @@ function StatusNote({ status, hasReplies }) {
   );
 }
 
-/** The messages and the composer. The list is inverted, so the newest message stays above the keyboard. */
+/**
+ * The messages and the composer. The list is inverted, so the newest message stays above the keyboard.
+ * Its parent view must be the Screen: KeyboardAvoidingView takes its offset in the parent as its
+ * offset in the window.
+ */
 export function Conversation({ request, messages, query }) {
   const listRef = useRef(null);
   const rows = useMemo(() => buildThreadRows(messages).reverse(), [messages]);
@@ -68,6 +72,8 @@ export function Conversation({ request, messages, query }) {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        // On Android, text in a row that was clipped cannot be selected.
+        removeClippedSubviews={false}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<StatusNote status={request.status} hasReplies={hasReplies} />}
         ListFooterComponent={<EarlierMessagesStatus query={query} />}

@@ -1,6 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
+import { buildPickedImage, mockUploadRequests } from '../../../../test/mockUploadRequests';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { reopenScreen } from '../../../../test/reopenScreen';
 import { buildSupportMessage, buildSupportRequest } from '../../../../test/supportFixtures';
 import { streamInterrupted } from '../../../store/connectionSlice';
 import { ThreadScreen } from './ThreadScreen';
@@ -20,6 +22,7 @@ async function renderThread({ request, replies = [] } = {}) {
   const storedMessages = [...replies, buildSupportMessage()];
   const rendered = await renderWithProviders(<ThreadScreen />, {
     params: { requestId: '1042' },
+    services: { imagePicker: { pickImages: async () => [buildPickedImage()] } },
     routes: {
       'GET /support-requests/1042': buildSupportRequest(request),
       [MESSAGES_ROUTE]: { items: storedMessages, nextCursor: null },
@@ -107,4 +110,13 @@ test('marks a visible reply as read', async () => {
   await waitFor(() =>
     expect(fakeApi.listRequests(READ_MARK_ROUTE)).toMatchObject([{ body: { messageId: '2' } }]),
   );
+});
+
+test('a screenshot stays in the composer when the thread is reopened', async () => {
+  const uploadRequests = mockUploadRequests();
+  const { navigationRef } = await renderThread();
+  await pressButton('Add screenshots');
+  await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
+  await reopenScreen(navigationRef);
+  expect(await screen.findByRole('button', { name: 'Remove screenshot.png' })).toBeOnTheScreen();
 });

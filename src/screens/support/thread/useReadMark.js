@@ -1,26 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useMarkSupportRequestReadMutation } from '../../../api';
-import { selectIsOffline } from '../../../store/connectionSlice';
+import { selectCanConnect, selectIsOffline } from '../../../store/connectionSlice';
 import { selectIsLocked } from '../../../store/sessionSlice';
 
-function subscribeToAppState(listener) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-const isAppInBackground = () => AppState.currentState === 'background';
+// selectCanConnect is false in the background.
+const selectIsActiveAndOnline = (state) =>
+  selectCanConnect(state) && !selectIsOffline(state) && !selectIsLocked(state);
 
 /** Marks the replies among `messages` as read while the trader can see them. */
 export function useReadMark({ id, unreadCount }, messages) {
   const [markRead] = useMarkSupportRequestReadMutation();
   const isFocused = useIsFocused();
-  const isLocked = useSelector(selectIsLocked);
-  const isOffline = useSelector(selectIsOffline);
-  const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
-  const canMarkRead = isFocused && !isLocked && !isInBackground && !isOffline;
+  const isActiveAndOnline = useSelector(selectIsActiveAndOnline);
+  const canMarkRead = isFocused && isActiveAndOnline;
   const lastReplyId = messages.findLast((message) => message.sender === 'agent')?.id;
 
   useEffect(() => {
