@@ -14,8 +14,9 @@ import {
 export function createRequestService({ pool, clock, messageBus, services }) {
   async function changeRequest({ requestId, userId }, applyChange) {
     const request = await runTransaction(pool, async (client) => {
-      assertRequestVisible(await repository.lockRequest(client, requestId), { requestId, userId });
-      await applyChange(client);
+      const lockedRequest = await repository.lockRequest(client, requestId);
+      assertRequestVisible(lockedRequest, { requestId, userId });
+      await applyChange(client, lockedRequest);
       return repository.findRequest(client, requestId);
     });
     publishRequestChange(messageBus, request);
@@ -94,12 +95,12 @@ export function createRequestService({ pool, clock, messageBus, services }) {
         repository.updateReadMark(client, { requestId, messageId }),
       ),
 
-    /** `onChange(client)` runs inside the transaction. */
+    /** `onChange(client, { lastMessageId })` runs inside the transaction. */
     resolveRequest: ({ requestId, userId }, onChange) =>
-      changeRequest({ requestId, userId }, async (client) => {
+      changeRequest({ requestId, userId }, async (client, { lastMessageId }) => {
         const changedAt = clock.now();
         await repository.updateStatus(client, { requestId, status: 'resolved', changedAt });
-        await onChange?.(client);
+        await onChange?.(client, { lastMessageId });
       }),
 
     getSummary: (userId) => repository.getSummary(pool, userId),

@@ -46,7 +46,7 @@ export function findRequestByClientId(db, userId, clientRequestId) {
 export function lockRequest(client, requestId) {
   return queryRow(
     client,
-    'SELECT id, user_id, status FROM support_requests WHERE id = $1 FOR NO KEY UPDATE',
+    'SELECT user_id, last_message_id FROM support_requests WHERE id = $1 FOR NO KEY UPDATE',
     [requestId],
   );
 }

@@ -177,6 +177,12 @@ describe('withdrawals above the threshold', () => {
     expect(await waitForTransfer(trader, { status: 'completed' })).toMatchObject({ id });
   });
 
+  test('the queue marks a frozen trader', async () => {
+    const { trader } = await requestLargeWithdrawal();
+    await admin.submitForm(`/traders/${trader.userId}/freeze`);
+    expect(await admin.getPage('/withdrawals')).toContain('>Frozen<');
+  });
+
   test('a rejected withdrawal returns its funds', async () => {
     const { trader, id } = await requestLargeWithdrawal();
     await admin.submitForm(`/withdrawals/${id}/reject`);

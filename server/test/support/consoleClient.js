@@ -22,13 +22,12 @@ export function createConsoleClient(server) {
 }
 
 /** Creates a staff member and signs them in with their e-mail code. */
-export async function signInStaff(server, role) {
+export async function signInStaff(server, role, client = createConsoleClient(server)) {
   const staff = await server.services.agentConsole.saveStaff({
     email: `${randomUUID()}@example.com`,
     role,
   });
   const { email } = staff;
-  const client = createConsoleClient(server);
   const { code } = await readEmailCode(server, email, () =>
     client.submitForm('/sign-in', { email }),
   );

@@ -1,5 +1,6 @@
 import { resolveAlert } from '../../alerts/alertRepository.js';
 import { runTransaction } from '../../db/queries.js';
+import { ApiError } from '../../http/ApiError.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { HOLDINGS_SNAPSHOT_JOB } from '../holdingsSnapshot.js';
 import { insertAuditEntry } from './auditRepository.js';
@@ -30,8 +31,15 @@ export function createAuditedActions({ pool, clock, services }) {
         createRecorder(staff, 'request_answered', reply.requestId),
       ),
 
-    resolveRequest: (staff, requestId) =>
-      support.resolveRequest({ requestId }, createRecorder(staff, 'request_resolved', requestId)),
+    /** Refuses when a message is newer than `lastSeenMessageId`: it would leave the inbox unread. */
+    resolveRequest: (staff, { requestId, lastSeenMessageId }) =>
+      support.resolveRequest({ requestId }, async (client, { lastMessageId }) => {
+        if (lastMessageId !== lastSeenMessageId) {
+          const detail = `lastMessageId=${lastMessageId} is not lastSeenMessageId=${lastSeenMessageId}`;
+          throw new ApiError(409, 'request_has_new_message', detail);
+        }
+        await createRecorder(staff, 'request_resolved', requestId)(client);
+      }),
 
     /** @param {'document' | 'selfie'} photo */
     async viewIdentityPhoto(staff, { id, documentUploadId, selfieUploadId }, photo) {

@@ -2,6 +2,7 @@ import { parse } from 'cookie';
 
 export const SESSION_COOKIE = 'console_session';
 export const NOTICE_COOKIE = 'console_notice';
+export const RETURN_PATH_COOKIE = 'console_return_path';
 
 export const readCookie = (request, name) => parse(request.headers.cookie ?? '')[name];
 

@@ -23,6 +23,7 @@ const MESSAGES_BY_CODE = {
   network_unavailable: 'The node of this network does not answer. Try again later.',
   not_found: 'There is nothing at this address. It may have been deleted.',
   rate_limited: 'Too many attempts. Wait a little and try again.',
+  request_has_new_message: 'A new message has arrived. Read it before you resolve the request.',
   service_unavailable:
     'The engine or the database did not answer. Try again; a form applies only once.',
   verification_not_pending: 'This verification has already been reviewed.',

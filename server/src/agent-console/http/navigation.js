@@ -51,18 +51,21 @@ export function createNavigationLoader({ pool, services: { support, verification
     ],
   };
 
-  async function addBadge({ listQueue, ...link }) {
+  async function loadLink({ listQueue, ...link }, currentUrl) {
     const queue = await listQueue?.();
     const badge = queue?.items.length
       ? `${queue.items.length}${queue.nextCursor ? '+' : ''}`
       : null;
-    return { ...link, badge };
+    return { ...link, badge, isCurrent: currentUrl.startsWith(link.path) };
   }
 
-  return (staff) =>
-    Promise.all(
-      (staff.role === 'admin' ? [agentSection, adminSection] : [agentSection]).map(
-        async ({ title, links }) => ({ title, links: await Promise.all(links.map(addBadge)) }),
-      ),
-    );
+  const loadSection = async ({ title, links }, currentUrl) => ({
+    title,
+    links: await Promise.all(links.map((link) => loadLink(link, currentUrl))),
+  });
+
+  return function loadNavigation(staff, currentUrl) {
+    const sections = staff.role === 'admin' ? [agentSection, adminSection] : [agentSection];
+    return Promise.all(sections.map((section) => loadSection(section, currentUrl)));
+  };
 }

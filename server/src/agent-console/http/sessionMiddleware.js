@@ -2,6 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { ApiError } from '../../http/ApiError.js';
 import { createKeyedHasher } from '../../secrets.js';
 import { getCookieOptions, readCookie, SESSION_COOKIE } from './cookies.js';
+import { saveReturnPath } from './returnPath.js';
 
 const SAFE_METHODS = ['GET', 'HEAD'];
 
@@ -47,8 +48,13 @@ export function createSessionMiddleware({ config, staffSessions }) {
       next();
     },
 
-    requireStaff: (request, response, next) =>
-      request.staff ? next() : response.redirect(303, '/console/sign-in'),
+    requireStaff(request, response, next) {
+      if (request.staff) {
+        return next();
+      }
+      saveReturnPath(request, response);
+      return response.redirect(303, '/console/sign-in');
+    },
   };
 }
 

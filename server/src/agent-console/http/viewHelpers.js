@@ -8,6 +8,7 @@ const roundedAmountFormat = new Intl.NumberFormat('en-US', {
 });
 const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 const timeFormat = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone: 'UTC' });
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
 const regionNames = new Intl.DisplayNames('en', { type: 'region' });
 
 /** `[label, tone]` by entity type and status. */
@@ -45,6 +46,8 @@ export const formatDate = (time) => dateFormat.format(new Date(time));
 
 export const formatDateTime = (time) =>
   `${formatDate(time)}, ${timeFormat.format(new Date(time))} UTC`;
+
+export const formatLanguage = (languageTag) => languageNames.of(languageTag);
 
 export const formatCountry = (countryCode) => regionNames.of(countryCode);
 

@@ -5,6 +5,11 @@
   padding: 0;
 }
 
+main:has(.chat-layout) > .callout {
+  padding-inline: 24px;
+  border-radius: 0;
+}
+
 .chat-layout {
   display: grid;
   flex: 1;

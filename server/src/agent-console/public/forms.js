@@ -1,6 +1,5 @@
 const dialog = document.getElementById('confirm-dialog');
 let confirmedForm = null;
-let submittedForm = null;
 
 /** Replaces each `{name}` in the form's confirmation with what the staff member entered in that field. */
 function getConfirmationText(form) {
@@ -30,21 +29,11 @@ document.addEventListener('submit', (event) => {
   if (form.dataset.confirmation && form !== confirmedForm) {
     event.preventDefault();
     askForConfirmation(form);
-  } else {
-    submittedForm = form;
   }
 });
 
 document.addEventListener('keydown', ({ target, key, ctrlKey, metaKey }) => {
   if (target.matches('textarea') && key === 'Enter' && (ctrlKey || metaKey)) {
     target.form.requestSubmit();
-  }
-});
-
-// Makes the browser ask before it discards an unsent reply or reason.
-addEventListener('beforeunload', (event) => {
-  const textareas = [...document.querySelectorAll('textarea')];
-  if (textareas.some(({ form, value }) => form !== submittedForm && value.trim() !== '')) {
-    event.preventDefault();
   }
 });

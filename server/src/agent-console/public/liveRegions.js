@@ -1,9 +1,13 @@
-// Keeps each `data-live` element current: on a server-sent event, it fetches the page and swaps them in.
+// Keeps the title and each `data-live` element current by fetching the page again: on each server-sent
+// event, or at an interval while there is no stream.
 const MIN_REFRESH_INTERVAL_MS = 1000;
 const RECONNECT_DELAY_MS = 5000;
+const POLLING_INTERVAL_MS = 30_000;
 
 const connectionStatus = document.getElementById('connection-status');
-let eventSource;
+const pageUrl =
+  document.querySelector('link[rel=canonical]')?.href ?? location.pathname + location.search;
+let eventSource = null;
 let isRefreshing = false;
 let isStale = false;
 
@@ -14,15 +18,16 @@ function replaceRegion(region, freshRegion) {
 }
 
 async function refreshRegions() {
-  const response = await fetch(
-    document.querySelector('link[rel=canonical]')?.href ?? location.href,
-  );
+  const response = await fetch(pageUrl);
   if (response.redirected) {
-    // The session has ended.
-    location.assign(response.url);
+    // The session has ended. Navigating to this page makes the sign-in return to it.
+    location.assign(pageUrl);
     return;
   }
   const freshDocument = new DOMParser().parseFromString(await response.text(), 'text/html');
+  if (response.ok) {
+    document.title = freshDocument.title;
+  }
   for (const region of document.querySelectorAll('[data-live]')) {
     const freshRegion = freshDocument.getElementById(region.id);
     if (freshRegion && !freshRegion.isEqualNode(region)) {
@@ -42,7 +47,7 @@ async function scheduleRefresh() {
     isStale = false;
     try {
       await refreshRegions();
-      connectionStatus.hidden = eventSource.readyState !== EventSource.CLOSED;
+      connectionStatus.hidden = eventSource?.readyState !== EventSource.CLOSED;
     } catch {
       connectionStatus.hidden = false;
     }
@@ -54,6 +59,7 @@ async function scheduleRefresh() {
 /** A hidden tab holds no stream, because HTTP/1.1 browsers allow only six connections to an origin. */
 function updateConnection() {
   eventSource?.close();
+  eventSource = null;
   if (document.hidden) {
     return;
   }
@@ -73,3 +79,9 @@ if (document.querySelector('main [data-live]')) {
   document.addEventListener('visibilitychange', updateConnection);
   updateConnection();
 }
+
+setInterval(() => {
+  if (!eventSource) {
+    scheduleRefresh();
+  }
+}, POLLING_INTERVAL_MS);

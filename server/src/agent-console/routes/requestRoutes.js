@@ -30,7 +30,7 @@ export function createRequestRouter(context) {
     );
     await renderPage(response, 'request', {
       title: `Request ${requestId}`,
-      // A refused reply renders this page at the address of its form.
+      // A refused form renders this page at the address of its action.
       canonicalPath: response.locals.failure && `/console/requests/${requestId}`,
       request,
       messages,
@@ -62,8 +62,11 @@ export function createRequestRouter(context) {
     return { location: `/console/requests/${params.id}` };
   }
 
-  async function submitResolution({ staff, params }) {
-    await actions.resolveRequest(staff, parseSerialId(params.id));
+  async function submitResolution({ staff, params, body }) {
+    await actions.resolveRequest(staff, {
+      requestId: parseSerialId(params.id),
+      lastSeenMessageId: parseSerialId(body.lastSeenMessageId),
+    });
     return { location: '/console/requests', noticeKey: 'request_resolved' };
   }
 

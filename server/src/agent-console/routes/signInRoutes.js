@@ -1,6 +1,7 @@
 import express from 'express';
 import { createFormHandler, setFormFailure } from '../http/forms.js';
 import { readText } from '../http/inputs.js';
+import { consumeReturnPath } from '../http/returnPath.js';
 import { generateToken } from '../staff/staffSessionService.js';
 
 export function createSignInRouter({ staffSessions, session, renderPage }) {
@@ -41,7 +42,7 @@ export function createSignInRouter({ staffSessions, session, renderPage }) {
       address: request.ip,
     });
     session.setSessionToken(request, response, token);
-    return { location: '/console/requests' };
+    return { location: consumeReturnPath(request, response) };
   }
 
   async function signOut({ staff, sessionToken }, response) {
