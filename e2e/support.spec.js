@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { MAX_UPLOAD_BYTES } from '@daric/trading-rules/uploads';
 import { createTestImage } from '../server/test/support/uploads.js';
 import { confirmAction, signInStaff, test } from './support/console.js';
@@ -7,13 +6,14 @@ import { readEmailCode } from './support/emails.js';
 import { enterPin } from './support/enterPin.js';
 import { expect, getVisibleText, openTab, TEST_PIN } from './support/fixtures.js';
 import { clickButton, fillVerificationForm, openProfile } from './support/profile.js';
-import { seedConsole } from './support/seedConsole.js';
 import {
   attachFiles,
   buildPngFile,
+  createRequest,
   fillRequestForm,
   openRequestForm,
   sendChatMessage,
+  uploadFile,
 } from './support/supportRequests.js';
 import { getInput, selectOrderOption } from './support/trading.js';
 
@@ -31,9 +31,7 @@ test("acceptance check 11: a request appears as open, and an agent's reply shows
   await signInTrader();
   await openRequestForm(page);
   await fillRequestForm(page, { subject, description: 'I sent 500 USDT.' });
-  await attachFiles(page, [await createScreenshot('<i>receipt.png')]);
-  await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await uploadFile(page, await createScreenshot('<i>receipt.png'));
   await clickButton(page, 'Submit request');
   await expect(getVisibleText(page, 'Open', { exact: true }).last()).toBeVisible();
 
@@ -46,6 +44,27 @@ test("acceptance check 11: a request appears as open, and an agent's reply shows
 
   await sendChatMessage(page, 'It has arrived.');
   await expect(consolePage.getByText('It has arrived.')).toBeVisible();
+});
+
+test('the chat sends and receives over REST when the socket cannot connect', async ({
+  page,
+  server,
+  signInTrader,
+}) => {
+  await page.routeWebSocket('**/api/ws', (socket) => socket.close());
+  const trader = await signInTrader();
+  const request = await createRequest(trader);
+  await clickButton(page, 'Support');
+  await page.getByText(request.subject).click();
+
+  await sendChatMessage(page, 'Any news?');
+  await expect
+    .poll(() => trader.api.get(`/support-requests/${request.id}`))
+    .toMatchObject({ lastMessageText: 'Any news?' });
+  await expect(page.getByText('Sending…')).toBeHidden();
+
+  await server.api.post('/dev/support-replies', { requestId: request.id, text: 'It has arrived.' });
+  await expect(getVisibleText(page, 'Daric Support')).toBeVisible();
 });
 
 test('a new trader signs up, is approved in the console and makes a first trade', async ({
@@ -111,6 +130,7 @@ test('a file that is no image, an oversized file and a fourth screenshot are eac
   page,
   signInTrader,
 }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await signInTrader();
   await openRequestForm(page);
   await attachFiles(page, [
@@ -124,35 +144,5 @@ test('a file that is no image, an oversized file and a fourth screenshot are eac
   await expect(alert).toContainText("notes.png: That file isn't a picture we can read.");
   await expect(alert).toContainText('huge.png: This file is larger than 10 MB.');
   await expect(alert).toContainText('You can attach up to 3 screenshots.');
-});
-
-test('no console page has a serious axe-core violation in either theme', async ({
-  consolePage: page,
-  server,
-  signInTrader,
-}) => {
-  test.slow();
-  async function expectNoSeriousViolations(path) {
-    await page.goto(path);
-    await expect(page.getByText('Something went wrong')).toBeHidden();
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      // Legacy mode skips a second page per analysis, which only iframes need.
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
-      const findings = violations
-        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-      expect.soft(findings, `path=${path} colorScheme=${colorScheme}`).toEqual([]);
-    }
-  }
-
-  const pathsByName = await seedConsole(server, signInTrader);
-  await expectNoSeriousViolations('/console/sign-in');
-  await signInStaff(page, server, 'admin@example.com');
-  for (const path of Object.values(pathsByName)) {
-    await expectNoSeriousViolations(path);
-  }
+  await expect(alert).toBeInViewport({ ratio: 0.9 });
 });

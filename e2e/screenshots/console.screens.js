@@ -2,8 +2,8 @@ import { captureScreen } from '../support/captureScreen.js';
 import { confirmAction, signInStaff, test } from '../support/console.js';
 import { seedConsole } from '../support/seedConsole.js';
 
-test('console', async ({ consolePage: page, server, signInTrader }) => {
-  const pathsByName = await seedConsole(server, signInTrader);
+test('console', async ({ consolePage: page, server }) => {
+  const pathsByName = await seedConsole(server);
 
   await page.goto('/console');
   await captureScreen(page, 'console-sign-in');
@@ -19,6 +19,16 @@ test('console', async ({ consolePage: page, server, signInTrader }) => {
     await page.goto(path);
     await captureScreen(page, `console-${name}`);
   }
+
+  // Without its event stream, the page misses the next reply.
+  await page.route('**/console/events', () => {});
+  await page.goto(pathsByName.request);
+  const requestId = pathsByName.request.split('/').at(-1);
+  await server.api.post('/dev/support-replies', { requestId, text: 'No, we have all we need.' });
+  await page.getByRole('button', { name: 'Resolve' }).click();
+  await page.getByText('A new message has arrived.').waitFor();
+  await captureScreen(page, 'console-resolve-refused');
+  await page.unrouteAll();
 
   await page.goto(pathsByName.traders);
   await page.getByRole('searchbox').fill('sample');

@@ -1,14 +1,18 @@
 import { captureScreen } from '../support/captureScreen.js';
-import { expect, getVisibleText, test } from '../support/fixtures.js';
+import { expect, getVisibleText, openTab, test } from '../support/fixtures.js';
 import { clickButton } from '../support/profile.js';
 import {
   attachFiles,
   buildPngFile,
+  createRequest,
+  createUpload,
   fillRequestForm,
   sendChatMessage,
+  uploadFile,
 } from '../support/supportRequests.js';
 
 const LIST_URL = /\/support-requests(\?|$)/;
+const MESSAGES_URL = /\/messages(\?|$)/;
 
 const leaveUnanswered = () => {};
 const respondWithServerError = (route) =>
@@ -34,8 +38,7 @@ test('support form and thread', async ({ page, server, signInTrader }) => {
     description: "I sent 500 USDT a moment ago and can't see it in my balance yet.",
   });
 
-  await attachFiles(page, [screenshot]);
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await uploadFile(page, screenshot);
   await page.route('**/uploads', respondWithServerError, { times: 1 });
   await attachFiles(page, [{ ...screenshot, name: 'wallet.png' }]);
   await page.getByText(/^wallet.png:/).waitFor();
@@ -62,7 +65,7 @@ test('support form and thread', async ({ page, server, signInTrader }) => {
 
   await clickButton(page, 'Open screenshot 1');
   await captureScreen(page, 'support-image-viewer');
-  await page.mouse.dblclick(195, 385, { delay: 40 });
+  await page.mouse.dblclick(70, 200, { delay: 40 });
   await captureScreen(page, 'support-image-viewer-zoomed');
   await clickButton(page, 'Close');
 
@@ -86,20 +89,18 @@ test('support form and thread', async ({ page, server, signInTrader }) => {
 
 test('support list', async ({ page, server, signInTrader }) => {
   const trader = await signInTrader();
-  const createRequest = (category, subject, description) =>
-    trader.api.post('/support-requests', { category, subject, description });
-  const resolvedRequest = await createRequest(
-    'account',
-    'Moving to a new phone',
-    'How do I keep my passkey?',
-  );
+  const resolvedRequest = await createRequest(trader, {
+    category: 'account',
+    subject: 'Moving to a new phone',
+    description: 'How do I keep my passkey?',
+  });
   await trader.api.post(`/support-requests/${resolvedRequest.id}/resolution`);
-  await createRequest(
-    'trading',
-    'Why was my BTCUSDT stop-loss filled below its trigger price?',
-    'I set it at 61,500 and it closed at 61,482.4.',
-  );
-  const answeredRequest = await createRequest('deposit', 'Deposit not showing', 'I sent 500 USDT.');
+  await createRequest(trader, {
+    category: 'trading',
+    subject: 'Why was my BTCUSDT stop-loss filled below its trigger price?',
+    description: 'I set it at 61,500 and it closed at 61,482.4.',
+  });
+  const answeredRequest = await createRequest(trader);
   await server.api.post('/dev/support-replies', {
     requestId: answeredRequest.id,
     text: 'We can see your deposit. It has 8 of 12 confirmations.',
@@ -119,4 +120,43 @@ test('support list', async ({ page, server, signInTrader }) => {
   await page.context().setOffline(true);
   await clickButton(page, 'New request');
   await captureScreen(page, 'support-form-offline');
+});
+
+test('support thread failures', async ({ page, server, signInTrader }) => {
+  const trader = await signInTrader();
+  const uploadId = await createUpload(server, trader.userId, 'receipt.png');
+  const request = await createRequest(trader, { attachments: [uploadId] });
+  await page.route(MESSAGES_URL, respondWithServerError);
+  await clickButton(page, 'Support');
+  await page.getByText(request.subject).click();
+  await page.getByText("We couldn't load this").waitFor();
+  await captureScreen(page, 'support-thread-error');
+
+  const pendingRoutes = [];
+  await page.route(MESSAGES_URL, (route) => pendingRoutes.push(route));
+  await clickButton(page, 'Retry');
+  await captureScreen(page, 'support-thread-loading');
+
+  await page.route('**/uploads/*', respondWithServerError);
+  await pendingRoutes.at(-1).continue();
+  await clickButton(page, 'Open screenshot 1');
+  await page.getByText("We couldn't load this screenshot.").waitFor();
+  await captureScreen(page, 'support-image-viewer-error');
+});
+
+test('support form with a reference', async ({ page, signInTrader }) => {
+  const trader = await signInTrader({ balances: { USDT: '100' } });
+  await trader.api.post('/orders', {
+    clientOrderId: crypto.randomUUID(),
+    symbol: 'BTC-USDT',
+    side: 'buy',
+    type: 'limit',
+    price: '40000',
+    qty: '0.001',
+  });
+  await openTab(page, 'Orders');
+  await clickButton(page, /^BTC\/USDT/);
+  await clickButton(page, 'Get help with this order');
+  await page.getByLabel('Subject').waitFor();
+  await captureScreen(page, 'support-form-reference');
 });

@@ -1,5 +1,5 @@
 import { readEmailCode } from './emails.js';
-import { expect, test as appTest } from './fixtures.js';
+import { createApiClient, expect, test as appTest, TEST_PIN } from './fixtures.js';
 
 const DESKTOP_VIEWPORT = { width: 1366, height: 860 };
 
@@ -24,6 +24,12 @@ export const test = appTest.extend({
     expect(errors).toEqual([]);
   },
 });
+
+/** Creates a user from a POST /dev/users body without opening the app. The result's `api` sends their token. */
+export async function createTrader(server, userOptions) {
+  const user = await server.api.post('/dev/users', { pin: TEST_PIN, ...userOptions });
+  return { ...user, api: createApiClient(server.url, user.token) };
+}
 
 /** The dev server has agent@example.com and admin@example.com. */
 export async function signInStaff(page, server, email) {

@@ -10,7 +10,7 @@ export { expect };
 
 export const TEST_PIN = '135790';
 
-function createApiClient(serverUrl, token) {
+export function createApiClient(serverUrl, token) {
   async function sendRequest(method, path, body) {
     const response = await fetch(serverUrl + path, {
       method,

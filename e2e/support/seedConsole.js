@@ -3,16 +3,13 @@ import { creditAccount } from '../../server/dev/creditAccount.js';
 import { saveHoldingsSnapshot } from '../../server/src/agent-console/holdingsSnapshot.js';
 import { raiseAlert } from '../../server/src/alerts/alertRepository.js';
 import { SYSTEM_ACCOUNT_IDS } from '../../server/src/ledger/systemAccounts.js';
-import { createTestImage } from '../../server/test/support/uploads.js';
+import { createTrader } from './console.js';
 import { readEmailCode } from './emails.js';
 import { expect, TEST_PIN } from './fixtures.js';
+import { createRequest, createUpload } from './supportRequests.js';
 
-async function createUpload({ services }, userId, fileName) {
-  const bytes = await createTestImage({ width: 856, height: 540 }).png().toBuffer();
-  return (await services.uploads.createUpload({ userId, fileName, bytes })).id;
-}
-
-async function seedVerification({ context, api }) {
+async function seedVerification(server) {
+  const { context, api } = server;
   const { userId } = await api.post('/dev/users', {
     email: 'applicant@example.com',
     kycStatus: 'none',
@@ -21,8 +18,8 @@ async function seedVerification({ context, api }) {
     legalName: 'Sample Applicant',
     dateOfBirth: '1990-05-17',
     country: 'PT',
-    documentUploadId: await createUpload(context, userId, 'document.png'),
-    selfieUploadId: await createUpload(context, userId, 'selfie.png'),
+    documentUploadId: await createUpload(server, userId, 'document.png'),
+    selfieUploadId: await createUpload(server, userId, 'selfie.png'),
   });
   const [verification] = await context.services.verification.listUserVerifications(userId);
   return verification;
@@ -55,11 +52,11 @@ async function seedTransfers(server, trader) {
 }
 
 async function seedRequests(server, trader, withdrawal) {
-  const request = await trader.api.post('/support-requests', {
+  const request = await createRequest(trader, {
     category: 'withdrawal',
     subject: 'Withdrawal still pending',
     description: 'I asked for 25,000 USDT this morning and it has not been sent yet.',
-    attachments: [await createUpload(server.context, trader.userId, 'IMG_2041.png')],
+    attachments: [await createUpload(server, trader.userId, 'IMG_2041.png')],
     reference: { type: 'transfer', id: withdrawal.id },
   });
   await server.api.post('/dev/support-replies', {
@@ -70,8 +67,7 @@ async function seedRequests(server, trader, withdrawal) {
     clientMessageId: crypto.randomUUID(),
     text: 'Thanks. Do you need anything from me?',
   });
-  await trader.api.post('/support-requests', {
-    category: 'deposit',
+  await createRequest(trader, {
     subject: 'Forgot the destination tag',
     description: 'I sent 750 XRP without a tag. Can you find it?',
   });
@@ -79,9 +75,9 @@ async function seedRequests(server, trader, withdrawal) {
 }
 
 /** Gives every console page something to show. Returns the pages' paths by name. */
-export async function seedConsole(server, signInTrader) {
+export async function seedConsole(server) {
   const { context } = server;
-  const trader = await signInTrader({
+  const trader = await createTrader(server, {
     email: 'sample.trader@example.com',
     balances: { USDT: '48000' },
   });
