@@ -18,7 +18,10 @@ async function expectNoSeriousViolations(page, path) {
   expect.soft(await listSeriousAxeViolations(page), `path=${path}`).toEqual([]);
 }
 
-test("an unsent reply remains after a visit to the trader's page", async ({ consolePage: page, server }) => {
+test("an unsent reply remains after a visit to the trader's page", async ({
+  consolePage: page,
+  server,
+}) => {
   const { trader, request } = await openNewRequest(page, server);
   await page.getByLabel('Reply').fill('Let me check.');
   await page.getByRole('link', { name: trader.email }).click();
@@ -35,7 +38,10 @@ test('sending a reply empties the reply field', async ({ consolePage: page, serv
   await expect(page.getByLabel('Reply')).toHaveValue('');
 });
 
-test('Resolve reappears live when the trader reopens a request', async ({ consolePage: page, server }) => {
+test('Resolve reappears live when the trader reopens a request', async ({
+  consolePage: page,
+  server,
+}) => {
   const { trader, request } = await openNewRequest(page, server);
   const resolveButton = page.getByRole('button', { name: 'Resolve' });
   await trader.api.post(`/support-requests/${request.id}/resolution`);

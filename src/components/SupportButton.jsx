@@ -17,7 +17,9 @@ export function SupportButton() {
     <View>
       <IconButton
         icon={Headset}
-        label={hasUnreadReplies ? t('support.unreadButtonLabel', { unreadCount }) : t('common.support')}
+        label={
+          hasUnreadReplies ? t('support.unreadButtonLabel', { unreadCount }) : t('common.support')
+        }
         onPress={() => navigateSignedIn(ROUTES.support)}
       />
       {hasUnreadReplies && <View style={styles.unreadDot} />}

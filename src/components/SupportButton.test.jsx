@@ -6,5 +6,7 @@ test('the label includes the number of unread replies', async () => {
   await renderWithProviders(<SupportButton />, {
     routes: { 'GET /support-summary': { unreadCount: 2 } },
   });
-  expect(await screen.findByRole('button', { name: 'Support, unread replies: 2' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Support, unread replies: 2' }),
+  ).toBeOnTheScreen();
 });

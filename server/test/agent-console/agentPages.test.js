@@ -74,7 +74,10 @@ describe('resolving', () => {
 describe('requests', () => {
   test('the title of the inbox starts with the number of open requests', async () => {
     await createRequest(await server.createTestUser());
-    const { items } = await server.services.support.listRequestsByStatus({ status: 'open', limit: 20 });
+    const { items } = await server.services.support.listRequestsByStatus({
+      status: 'open',
+      limit: 20,
+    });
     expect(await staff.getPage('/requests')).toContain(`<title>(${items.length}) Inbox`);
   });
 
@@ -166,4 +169,3 @@ describe('verifications', () => {
       .expect(404);
   });
 });
-

@@ -120,4 +120,3 @@ describe('create-agent', () => {
     await expectSignedOut(staff.agent);
   });
 });
-

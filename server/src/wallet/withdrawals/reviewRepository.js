@@ -4,7 +4,7 @@ import { TRANSFER_COLUMNS } from '../transferRepository.js';
 export function listWithdrawalsInReview(db, { cursor = 0, limit }) {
   return queryRows(
     db,
-    `SELECT ${TRANSFER_COLUMNS}, email FROM transfers JOIN users ON users.id = account_id
+    `SELECT ${TRANSFER_COLUMNS}, email, frozen_at FROM transfers JOIN users ON users.id = account_id
      WHERE type = 'withdrawal' AND status = 'pending' AND is_awaiting_review AND transfers.id > $1
      ORDER BY transfers.id LIMIT $2`,
     [cursor, limit + 1],

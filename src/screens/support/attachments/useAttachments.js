@@ -12,7 +12,8 @@ import { useServices } from '../../../services/ServicesContext';
 export function useAttachments(draftKey) {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const { uploads, addImages, removeUpload, clearUploads, ...uploadState } = useImageUploads(draftKey);
+  const { uploads, addImages, removeUpload, clearUploads, ...uploadState } =
+    useImageUploads(draftKey);
   const [pickerError, setPickerError] = useState(null);
 
   async function pickImages() {
