@@ -87,9 +87,12 @@ test('PIN attempts are limited per account', async () => {
 
 test('uploads are limited per account', async () => {
   const { api } = await server.createTestUser();
-  await expectLimit(UPLOAD_LIMIT.perAccount, () =>
-    api.post('/uploads').attach('file', Buffer.from('text'), 'photo.jpg'),
-  );
+  const sendUpload = () => api.post('/uploads').attach('file', Buffer.from('text'), 'photo.jpg');
+  // In sequence, because simultaneous uploads have a lower limit of their own.
+  for (let index = 0; index < UPLOAD_LIMIT.perAccount; index += 1) {
+    await expectProblem(sendUpload(), 422, 'unsupported_image');
+  }
+  await expectProblem(sendUpload(), 429, 'rate_limited');
 });
 
 test('another process sees the same counters', async () => {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createNetwork({ apiUrl }) {
   // The default probe, and Android's native one, depend on reaching Google.
@@ -6,6 +7,13 @@ export function createNetwork({ apiUrl }) {
     reachabilityUrl: `${apiUrl}/health/live`,
     reachabilityMethod: 'GET',
     useNativeReachability: false,
+  });
+
+  // iOS reports no network change that happens in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      NetInfo.refresh();
+    }
   });
 
   return {

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { changeAppState } from '../../../test/changeAppState';
 import { createNetwork } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -24,4 +25,10 @@ test.each([
   const listener = jest.fn();
   createNetwork(CONFIG).subscribe(listener);
   expect(listener).toHaveBeenCalledWith(expectedHasNetwork);
+});
+
+test('returning to the foreground refreshes the network state', () => {
+  createNetwork(CONFIG);
+  changeAppState('active');
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
