@@ -15,9 +15,9 @@
     box-sizing: border-box;
     width: 390px;
     height: min(844px, 100%);
-    padding: 20px 0 14px;
+    padding: 16px 0;
     border: 0;
-    border-radius: 36px;
+    border-radius: 16px;
     color-scheme: normal;
     background: #fff;
     box-shadow: 0 12px 48px #0003;
