@@ -1,14 +1,17 @@
 import { Text } from 'react-native-svg';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from '../../../theme';
-import { CHART_HEIGHT, getCenterX, isLabelInsidePlot } from './chartLayout';
+import { CHART_HEIGHT, estimateLabelWidth, getCenterX, isLabelInsidePlot } from './chartLayout';
 import { listTimeTicks } from './timeTicks';
 
 /** The time axis. A label that an edge of the plot would clip is omitted. */
 export function TimeLabels({ layout, interval }) {
   const { colors } = useTheme();
   const { formatDate, formatTime } = useFormatters();
-  return listTimeTicks(layout.drawnCandles, interval, layout.candleWidth)
+  // A date of an earlier year includes the year, and a two-digit month and day make it widest.
+  const oldestYear = new Date(layout.drawnCandles.at(-1).openTime).getFullYear();
+  const maxLabelWidth = estimateLabelWidth(formatDate(new Date(oldestYear, 11, 31)));
+  return listTimeTicks(layout.drawnCandles, interval, layout.candleWidth, maxLabelWidth)
     .map((tick) => ({
       ...tick,
       label: tick.isDayStart ? formatDate(tick.time) : formatTime(tick.time),

@@ -46,3 +46,9 @@ test.each([
   const layout = createLayout(createCandles({ candleCount: 200 }));
   expect(isLabelInsidePlot(layout, index, '09:00')).toBe(isInside);
 });
+
+test('time ticks are at least labelWidth apart', () => {
+  const candles = createCandles({ candleCount: 90 }).reverse();
+  const [firstTick, secondTick] = listTimeTicks(candles, '15m', 7, 120);
+  expect((secondTick.index - firstTick.index) * 7).toBeGreaterThanOrEqual(120);
+});

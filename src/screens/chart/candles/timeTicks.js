@@ -8,7 +8,7 @@ const STEPS_IN_MINUTES = [
   ...[5, 10, 15, 30],
   ...[1, 2, 3, 6, 12].map((hourCount) => hourCount * HOUR_MINUTES),
   ...[1, 2, 4, 7, 14].map((dayCount) => dayCount * DAY_MINUTES),
-  ...[1, 3, 6, 12].map((monthCount) => monthCount * MONTH_MINUTES),
+  ...[1, 3, 6, 12, 24].map((monthCount) => monthCount * MONTH_MINUTES),
 ];
 
 /** Numbers the periods of `stepMinutes` in the device's time zone. Months are calendar months. */
@@ -22,8 +22,8 @@ function getPeriodIndex(time, stepMinutes) {
 }
 
 /** Picks the candles (newest first) that start a round period, far enough apart for their labels. */
-export function listTimeTicks(candles, interval, candleWidth) {
-  const minIndexDistance = MIN_TICK_SPACING / candleWidth;
+export function listTimeTicks(candles, interval, candleWidth, labelWidth = 0) {
+  const minIndexDistance = Math.max(MIN_TICK_SPACING, labelWidth) / candleWidth;
   const stepMinutes = STEPS_IN_MINUTES.find(
     (step) => step >= minIndexDistance * MINUTES_BY_INTERVAL[interval],
   );
