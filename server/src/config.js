@@ -1,7 +1,14 @@
-import { host, num, port, str } from 'envalid';
+import { host, makeValidator, port, str } from 'envalid';
 import { createUrlValidator, readEnvironment } from './readEnvironment.js';
 
 const natsUrl = createUrlValidator('nats', 'tls');
+const httpUrl = createUrlValidator('http', 'https');
+const nonNegativeInteger = makeValidator((text) => {
+  if (!/^\d+$/.test(text)) {
+    throw new Error(`value=${text} is not a non-negative integer`);
+  }
+  return Number(text);
+});
 
 /** Validates the environment variables that every entry point needs. */
 export function loadConfig(environment) {
@@ -10,9 +17,9 @@ export function loadConfig(environment) {
     NATS_URL: natsUrl({ default: undefined }),
     HOST: host({ default: '127.0.0.1' }),
     PORT: port({ default: 4000 }),
-    PUBLIC_URL: str({ desc: 'Origin at which clients reach this server' }),
+    PUBLIC_URL: httpUrl({ desc: 'Origin at which clients reach this server' }),
     SECRET_KEY: str({ desc: 'Root key of keyed hashes and of the mail queue' }),
-    TRUSTED_PROXY_COUNT: num({
+    TRUSTED_PROXY_COUNT: nonNegativeInteger({
       default: 0,
       desc: 'Number of reverse proxies in front of the server',
     }),

@@ -4,6 +4,7 @@ import { isLoopbackHost } from './isLoopbackHost.js';
 import { createUrlValidator, readEnvironment } from './readEnvironment.js';
 
 const MIN_SECRET_KEY_LENGTH = 32;
+const QUERY_TIMEOUT_MS = 30_000;
 
 const smtpUrl = createUrlValidator('smtp', 'smtps');
 
@@ -59,6 +60,7 @@ export function loadProductionConfig(environment) {
   const config = {
     ...baseConfig,
     databaseUrl: requireDatabaseTls(baseConfig.databaseUrl),
+    queryTimeoutMs: QUERY_TIMEOUT_MS,
     smtpUrl: variables.SMTP_URL,
     isSmtpTlsRequired: !isLoopbackHost(new URL(variables.SMTP_URL).hostname),
     mailFrom: variables.MAIL_FROM,

@@ -14,6 +14,9 @@ const loadConfigWith = (overrides) => loadProductionConfig({ ...VALID_ENVIRONMEN
 
 test.each([
   [{ TRUSTED_PROXY_COUNT: '0' }, 'TLS is required'],
+  [{ TRUSTED_PROXY_COUNT: '1.5' }, 'not a non-negative integer'],
+  [{ TRUSTED_PROXY_COUNT: '10.0.0.1' }, 'not a non-negative integer'],
+  [{ PUBLIC_URL: 'https://' }, 'PUBLIC_URL: The value is not a URL'],
   [{ TLS_CERT_FILE: 'cert.pem' }, 'must be set together'],
   [{ PUBLIC_URL: 'http://api.daric.test' }, 'must use https'],
   [{ SMTP_URL: undefined, MAIL_FROM: '' }, 'SMTP_URL is required; MAIL_FROM is required'],

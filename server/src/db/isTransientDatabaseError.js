@@ -17,7 +17,7 @@ const NETWORK_ERROR_CODES = [
 
 // pg and pg-pool raise these errors without a code.
 const DRIVER_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
 /** Tells whether `error` comes from the state of PostgreSQL or the network, and not from the query. */
 export function isTransientDatabaseError(error) {

@@ -9,6 +9,14 @@ types.setTypeParser(NUMERIC, (text) => (text.includes('.') ? text.replace(/\.?0+
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(DATE, (text) => text);
 
+// A machine that vanishes inside a transaction would otherwise keep its row locks for hours, and the
+// engine would wait for them. Probes cover a silent connection, the timeout an unacknowledged reply.
+const SESSION_SETTINGS = `
+  SET tcp_keepalives_idle = 5;
+  SET tcp_keepalives_interval = 1;
+  SET tcp_keepalives_count = 5;
+  SET tcp_user_timeout = '10s'`;
+
 /** Returns the options for a `pg.Pool` or a dedicated `pg.Client`. */
 export function getConnectionOptions({ databaseUrl }) {
   return {
@@ -21,12 +29,18 @@ export function getConnectionOptions({ databaseUrl }) {
   };
 }
 
+/** Without `config.queryTimeoutMs`, a query may take any time. */
 export function createPool(config, logger) {
-  const pool = new pg.Pool(getConnectionOptions(config));
+  const pool = new pg.Pool({
+    ...getConnectionOptions(config),
+    // No probe is sent while a query is unacknowledged, and TCP retransmits it for 15 minutes.
+    query_timeout: config.queryTimeoutMs,
+    onConnect(client) {
+      // A client in use emits `error` when its connection drops; its next query rejects too.
+      client.on('error', (err) => logger.debug({ err }, 'PostgreSQL connection failed'));
+      return client.query(SESSION_SETTINGS);
+    },
+  });
   pool.on('error', (err) => logger.warn({ err }, 'Idle PostgreSQL connection failed'));
-  // A checked-out client emits `error` when its connection drops; its next query rejects too.
-  pool.on('connect', (client) =>
-    client.on('error', (err) => logger.debug({ err }, 'PostgreSQL connection failed')),
-  );
   return pool;
 }

@@ -19,6 +19,11 @@ export async function queryRow(db, query, values) {
   return row;
 }
 
+/** Returns a `db` whose queries, given as text, have `timeoutMs` instead of the pool's timeout. */
+export const overrideQueryTimeout = (db, timeoutMs) => ({
+  query: (text, values) => db.query({ text, values, query_timeout: timeoutMs }),
+});
+
 /** Runs `callback(client)` in a transaction and returns its result after COMMIT. */
 export async function runTransaction(pool, callback) {
   const client = await pool.connect();

@@ -20,11 +20,6 @@ paths:
       operationId: getLiveness
       summary: Succeeds while the process serves HTTP. Also the app's reachability probe.
       security: []
-      parameters:
-        - name: _
-          in: query
-          description: Ignored. React Native's fetch adds it to the probe to bypass caches.
-          schema: { type: string, maxLength: 20 }
       responses:
         '204': { description: The process is alive. }
         default: { $ref: '#/components/responses/Problem' }

@@ -31,11 +31,13 @@ function createViolationFinder(ajv, location, schema) {
 
 function createParameterViolationFinder(operation, location) {
   const parameters = operation.parameters.filter((parameter) => parameter.in === location);
+  // An unknown parameter can be a misspelled filter, except in a read that has no filters.
+  const isUnfilteredRead = operation.method === 'get' && parameters.length === 0;
   return createViolationFinder(parameterAjv, location, {
     type: 'object',
     properties: Object.fromEntries(parameters.map(({ name, schema }) => [name, schema])),
     required: parameters.filter(({ required }) => required).map(({ name }) => name),
-    additionalProperties: false,
+    additionalProperties: isUnfilteredRead,
   });
 }
 

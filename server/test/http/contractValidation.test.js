@@ -38,6 +38,13 @@ test('an omitted query parameter takes its default', async () => {
   await api.get('/orders').expect(200, { limit: 50 });
 });
 
+test('a list that comes whole ignores paging parameters', async () => {
+  const list = { items: [], nextCursor: null };
+  await createApi({ listBalances: () => list })
+    .get('/balances?limit=500')
+    .expect(200, list);
+});
+
 test.each([
   ['/orders?limit=501', 'query/limit must be <= 500'],
   ['/orders?limit=1e999', 'query/limit must be <= 500'],
