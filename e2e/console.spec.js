@@ -33,7 +33,7 @@ test('sending a reply empties the reply field', async ({ consolePage: page, serv
   await openNewRequest(page, server);
   await page.getByLabel('Reply').fill('On it.');
   await page.getByLabel('Reply').press('Control+Enter');
-  await expect(page.getByText('Not read yet')).toBeVisible();
+  await expect(page.getByText('Reply not read yet')).toBeVisible();
   await page.waitForLoadState();
   await expect(page.getByLabel('Reply')).toHaveValue('');
 });

@@ -30,6 +30,7 @@ function ViewerPage({ uploadId, label }) {
         label={t('common.retry')}
         variant="secondary"
         size="medium"
+        style={styles.retryButton}
         onPress={() => setHasFailed(false)}
       />
     </View>
@@ -96,5 +97,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 5,
   },
   title: { flex: 1, marginRight: HEIGHTS.touchTarget },
+  retryButton: { minWidth: 160 },
   failure: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: GUTTER },
 }));
