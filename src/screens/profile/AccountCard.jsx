@@ -35,11 +35,13 @@ export function AccountCard() {
     <QueryContent query={query} skeleton={SKELETON} isCompact>
       {({ email, kycStatus }) => (
         <Card style={styles.card} onPress={() => navigation.navigate(ROUTES.verification)}>
-          <View style={styles.avatar}>
-            <Icon icon={UserRound} size={24} color="accentText" />
-          </View>
+          {!isNarrowScreen && (
+            <View style={styles.avatar}>
+              <Icon icon={UserRound} size={24} color="accentText" />
+            </View>
+          )}
           <View style={styles.texts}>
-            <AppText variant={isNarrowScreen ? 'body' : 'headline'} weight="semibold">
+            <AppText variant={isNarrowScreen ? 'label' : 'headline'} weight="semibold">
               {email}
             </AppText>
             <Badge

@@ -5,7 +5,7 @@ import { buildAccount } from '../../../test/buildAccount';
 import { enterPin } from '../../../test/enterPin';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { ROUTES, TABS } from '../../navigation/routeNames';
-import { selectIsSignedIn } from '../../store/sessionSlice';
+import { selectIsSignedIn, signedOut } from '../../store/sessionSlice';
 import { ProfileScreen } from './ProfileScreen';
 
 const renderProfile = ({ routes, services }) =>
@@ -58,6 +58,18 @@ describe('data deletion', () => {
   test('an accepted request signs out', async () => {
     const { store } = await requestDeletion({});
     await waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
+  });
+
+  test('the deletion is confirmed when the sign-out precedes the reply', async () => {
+    const { store, fakeApi, services } = await renderProfile({});
+    fakeApi.routes['POST /account/deletion'] = () => {
+      store.dispatch(signedOut());
+    };
+    await pressButton('Request data deletion');
+    await pressButton('Delete my data');
+    await waitFor(() =>
+      expect(services.toast.messages).toEqual(['Your data will be deleted in 14 days']),
+    );
   });
 
   test.each([

@@ -1,21 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import {
-  getErrorCode,
-  getErrorMessage,
-  useForfeitDustMutation,
-  useRequestDeletionMutation,
-} from '../../../api';
+import { getErrorCode, getErrorMessage, useForfeitDustMutation } from '../../../api';
+import { sendApiRequest } from '../../../api/baseQuery';
 import { useServices } from '../../../services/ServicesContext';
 import { signedOut } from '../../../store/sessionSlice';
+
+// Not a mutation: the socket can close before the reply arrives, and that sign-out aborts mutations.
+const sendDeletionRequest = () => (dispatch, getState, extra) =>
+  sendApiRequest(
+    { url: '/account/deletion', method: 'POST' },
+    { dispatch, getState, extra, signal: new AbortController().signal },
+  );
 
 /** The state of the deletion sheet. `dustBlocker` is the balance whose forfeit awaits confirmation. */
 export function useDeletionRequest() {
   const { t } = useTranslation();
   const { toast } = useServices();
   const dispatch = useDispatch();
-  const [sendDeletionRequest, deletion] = useRequestDeletionMutation();
+  const [isRequesting, setIsRequesting] = useState(false);
   const [sendForfeit, forfeit] = useForfeitDustMutation();
   const [blockers, setBlockers] = useState([]);
   const [dustBlocker, setDustBlocker] = useState(null);
@@ -28,7 +31,9 @@ export function useDeletionRequest() {
 
   async function requestDeletion() {
     setErrorMessage(null);
-    const { error } = await sendDeletionRequest();
+    setIsRequesting(true);
+    const { error } = await dispatch(sendDeletionRequest());
+    setIsRequesting(false);
     if (getErrorCode(error) === 'deletion_blocked') {
       setBlockers(error.data.blockers);
     } else if (error) {
@@ -52,7 +57,7 @@ export function useDeletionRequest() {
     }
   }
 
-  const isBusy = deletion.isLoading || forfeit.isLoading;
+  const isBusy = isRequesting || forfeit.isLoading;
   return {
     blockers,
     dustBlocker,
