@@ -81,7 +81,10 @@ test('Withdraw', async ({ page, server, signInTrader }) => {
   await captureState(page, 'withdraw-pin', 'Forgot PIN?');
   await enterPin(page, TEST_PIN);
   await captureState(page, 'withdraw-code', 'Check your e-mail');
+  await page.route('**/withdrawals', (route) => route.fulfill({ status: 502 }), { times: 1 });
   await page.getByLabel('6-digit code').fill(code);
+  await captureState(page, 'withdraw-retry', 'Retry is safe');
+  await clickButton(page, 'Retry');
 
   await captureState(page, 'detail-review', 'Security review');
   await clickButton(page, 'Cancel withdrawal');

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import solc from 'solc';
 
-/** Returns `{ abi, evm }` by contract name for TestContracts.sol. */
-export function compileTestContracts() {
+let cachedContracts;
+
+function runCompiler() {
   const input = {
     language: 'Solidity',
     sources: {
@@ -18,4 +19,10 @@ export function compileTestContracts() {
     throw new Error(errors.map(({ formattedMessage }) => formattedMessage).join('\n'));
   }
   return contracts.main;
+}
+
+/** Returns `{ abi, evm }` by contract name for TestContracts.sol. It compiles once per process. */
+export function compileTestContracts() {
+  cachedContracts ??= runCompiler();
+  return cachedContracts;
 }

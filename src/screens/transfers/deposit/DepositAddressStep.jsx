@@ -51,6 +51,7 @@ function AddressDetails({ asset, network, depositAddress: { address, memo } }) {
           </AppText>
         </CopyableField>
       )}
+      <Callout message={t('transfers.deposit.warning', names)} />
       <View style={styles.group}>
         <DetailRow
           variant="footnote"
@@ -67,7 +68,6 @@ function AddressDetails({ asset, network, depositAddress: { address, memo } }) {
           }
         />
       </View>
-      <Callout message={t('transfers.deposit.warning', names)} />
     </>
   );
 }

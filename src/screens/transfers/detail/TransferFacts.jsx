@@ -30,7 +30,7 @@ export function TransferFacts({ transfer }) {
         )}
       </View>
       <CopyableField label={t(`transfers.detail.address.${type}`)} text={address}>
-        <GroupedAddress address={address} variant="body" />
+        <GroupedAddress address={address} />
       </CopyableField>
       {memo !== null && <CopyableField label={t('transfers.tag')} text={memo} />}
       {txHash !== null && <CopyableField label={t('transfers.detail.txHash')} text={txHash} />}

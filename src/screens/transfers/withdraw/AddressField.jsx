@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, TextButton, TextField, useFieldStyles } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
+import { ADDRESS_TEXT_STYLE } from '../addressTextStyle';
 import { AddressError } from './AddressError';
 import { RecentAddressSheet } from './RecentAddressSheet';
 import { ScannerSheet } from './ScannerSheet';
@@ -37,7 +38,7 @@ export function AddressField({ asset, form }) {
         placeholder={t('transfers.withdraw.addressPlaceholder')}
         value={form.addressText}
         onChangeText={form.setAddressText}
-        weight={form.addressText ? 'medium' : 'regular'}
+        weight="regular"
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
@@ -46,7 +47,7 @@ export function AddressField({ asset, form }) {
         autoCorrect={false}
         spellCheck={false}
         frameStyle={[styles.frame, error && fieldStyles.invalid]}
-        inputStyle={styles.input}
+        inputStyle={[styles.input, form.addressText !== '' && ADDRESS_TEXT_STYLE]}
         accessory={
           <View style={styles.actions}>
             <TextButton label={t('transfers.withdraw.paste')} onPress={pasteAddress} />
@@ -85,6 +86,6 @@ export function AddressField({ asset, form }) {
 const styles = StyleSheet.create({
   container: { gap: 8 },
   frame: { paddingRight: 2 },
-  input: { alignSelf: 'center', lineHeight: 21 },
+  input: { alignSelf: 'center', lineHeight: ADDRESS_TEXT_STYLE.lineHeight },
   actions: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

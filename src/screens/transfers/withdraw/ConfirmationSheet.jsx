@@ -90,7 +90,7 @@ export function ConfirmationSheet({ isOpen, withdrawal, network, onConfirmed, on
             <OnlineButton
               label={t('common.confirm')}
               isBusy={isRequestingIntent}
-              onPress={confirmation.requestIntent}
+              onPress={confirmation.confirmReview}
             />
           </>
         )

@@ -28,7 +28,7 @@ function RecentAddressCard({ recentAddress: { network, address, memo, lastUsedAt
           {formatDay(lastUsedAt)}
         </AppText>
       </View>
-      <GroupedAddress address={address} variant="body" />
+      <GroupedAddress address={address} />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Callout, ScrollBody, TextField } from '../../../components';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { MoneyActionButton } from '../../../components/MoneyActionButton';
 import { useBiometricSigner } from '../../../hooks/useBiometricSigner';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { ROUTES } from '../../../navigation/routeNames';
 import { NetworkField } from '../NetworkField';
 import { PendingTransferCards } from '../PendingTransferCards';
@@ -46,6 +47,7 @@ export function WithdrawForm({ asset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isShortWindow = useIsShortWindow();
   const form = useWithdrawForm(asset);
   // A snapshot: the form turns invalid as soon as the withdrawal locks its funds.
   const [review, setReview] = useState(null);
@@ -71,7 +73,7 @@ export function WithdrawForm({ asset }) {
             symbol={asset.symbol}
             amount={form.amount}
             fee={form.network?.withdrawFee}
-            isCompact={isKeyboardVisible}
+            isCompact={isKeyboardVisible || isShortWindow}
           />
           <MoneyActionButton
             label={t('transfers.action.withdrawal')}

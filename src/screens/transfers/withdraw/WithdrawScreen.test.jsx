@@ -222,6 +222,18 @@ describe('confirmation', () => {
     ]);
   });
 
+  test('sends no second code when a changed fee is accepted', async () => {
+    const { fakeApi } = await renderWithdraw({
+      routes: { 'POST /withdrawal-intents': { ...INTENT, fee: '3' } },
+    });
+    await confirmReview();
+    await screen.findByText(/The network fee has changed/);
+    await pressButton('Confirm');
+    await screen.findByText('Forgot PIN?');
+
+    expect(fakeApi.listRequests('POST /withdrawal-intents')).toHaveLength(1);
+  });
+
   test('stays on the review when the fee has changed', async () => {
     await renderWithdraw({ routes: { 'POST /withdrawal-intents': { ...INTENT, fee: '3' } } });
     await confirmReview();

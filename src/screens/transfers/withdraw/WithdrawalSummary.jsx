@@ -11,9 +11,9 @@ export function WithdrawalSummary({ symbol, amount, fee, isCompact = false }) {
   const total = amount && fee ? calculateWithdrawalTotal({ amount, fee }) : null;
   return (
     <View style={styles.summary}>
+      <Divider />
       {!isCompact && (
         <>
-          <Divider />
           <DetailRow
             label={t('transfers.withdraw.recipientGets')}
             value={formatAmount(amount, symbol)}

@@ -13,6 +13,7 @@ import { useServices } from '../../../services/ServicesContext';
 const INITIAL_STATE = {
   step: 'review',
   intent: null,
+  isFeeUnreviewed: false,
   credential: null,
   code: '',
   error: null,
@@ -78,6 +79,13 @@ export function useWithdrawalConfirmation({ withdrawal, onConfirmed }) {
     }
   }
 
+  async function requestCredential(intent) {
+    updateState({ step: 'pin', isFeeUnreviewed: false });
+    if (biometricSigner.isEnabled) {
+      await signChallenge(intent);
+    }
+  }
+
   /** Creates an intent, which e-mails a code. A new code needs a new intent and a new credential. */
   async function requestIntent() {
     const { data: intent, error } = await createIntent({
@@ -87,15 +95,15 @@ export function useWithdrawalConfirmation({ withdrawal, onConfirmed }) {
       updateState({ error });
       return;
     }
-    const hasReviewedFee = intent.fee === fee;
+    const isFeeUnreviewed = intent.fee !== fee;
     setState({
       ...INITIAL_STATE,
-      step: hasReviewedFee ? 'pin' : 'review',
       intent,
+      isFeeUnreviewed,
       resendAtMs: Date.now() + CODE_RESEND_DELAY_MS,
     });
-    if (hasReviewedFee && biometricSigner.isEnabled) {
-      await signChallenge(intent);
+    if (!isFeeUnreviewed) {
+      await requestCredential(intent);
     }
   }
 
@@ -110,6 +118,9 @@ export function useWithdrawalConfirmation({ withdrawal, onConfirmed }) {
     isSubmitting: confirmRequest.isLoading,
     submitError: confirmRequest.error,
     requestIntent,
+    // The intent that reported a new fee has already sent its code.
+    confirmReview: () =>
+      state.isFeeUnreviewed ? requestCredential(state.intent) : requestIntent(),
     submitPin,
     signChallenge: () => signChallenge(state.intent),
     setCode: (code) => updateState({ code, error: null }),
