@@ -37,9 +37,9 @@ export function createAccountService({ pool, clock, messageBus, services }) {
   /** Drops the user's cached sessions and notifies their devices. Call it after COMMIT. */
   async function publishAccountChange(userId) {
     services.auth.invalidateCachedSessions(userId);
-    const { id, kycStatus, frozenAt } = await findUser(pool, userId);
+    const user = toUser(await findUser(pool, userId));
     publishUserEvents(messageBus, [
-      { userId, channel: 'account', frame: { t: 'account', id, kycStatus, frozenAt } },
+      { userId, channel: 'account', frame: { t: 'account', ...user } },
     ]);
   }
 

@@ -157,6 +157,19 @@ describe('private channels', () => {
     },
   );
 
+  test('account delivers the changed user, without the per-device field', async () => {
+    const trader = await server.createTestUser();
+    const socket = await subscribeToChannels(['account'], trader);
+
+    const { body } = await trader.api.patch('/account').send({ language: 'es' }).expect(200);
+
+    const { biometricEnabled, ...expectedUser } = body;
+    expect(await socket.waitForFrame(hasType('account'))).toEqual({
+      t: 'account',
+      ...expectedUser,
+    });
+  });
+
   test("orders delivers only the trader's own orders", async () => {
     const { buyer, executeTrade } = await createSpotMarketFixture(server);
     const socket = await subscribeToChannels(['orders'], buyer);
