@@ -1,7 +1,7 @@
 import { IDENTITY_TRANSFORM, panImage, zoomImage } from './imageTransform';
 
 const VIEWPORT = { width: 400, height: 800 };
-const CENTRE = { x: 200, y: 400 };
+const CENTER = { x: 200, y: 400 };
 
 test('zoomImage keeps the focal point in place', () => {
   const transform = zoomImage(IDENTITY_TRANSFORM, VIEWPORT, { x: 100, y: 600 }, 2);
@@ -12,7 +12,7 @@ test.each([
   [0.5, 1],
   [9, 5],
 ])('zoomImage limits requestedScale=%s to %s', (requestedScale, expectedScale) => {
-  expect(zoomImage(IDENTITY_TRANSFORM, VIEWPORT, CENTRE, requestedScale).scale).toBe(expectedScale);
+  expect(zoomImage(IDENTITY_TRANSFORM, VIEWPORT, CENTER, requestedScale).scale).toBe(expectedScale);
 });
 
 test('panImage stops at the edges of the image', () => {

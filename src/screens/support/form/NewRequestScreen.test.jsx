@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
+import { enterText, pressControl } from '../../../../test/formActions';
 import { buildPickedImage, mockUploadRequests } from '../../../../test/mockUploadRequests';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { reopenScreen } from '../../../../test/reopenScreen';
@@ -12,8 +13,6 @@ jest.useFakeTimers();
 
 const CREATE_ROUTE = 'POST /support-requests';
 
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
-
 async function renderFilledForm({ params, pickedImages = [] } = {}) {
   const uploadRequests = mockUploadRequests();
   const { fakeApi, navigationRef } = await renderWithProviders(<NewRequestScreen />, {
@@ -21,12 +20,12 @@ async function renderFilledForm({ params, pickedImages = [] } = {}) {
     routes: { [CREATE_ROUTE]: buildSupportRequest() },
     services: { imagePicker: { pickImages: async () => pickedImages } },
   });
-  await fireEventAsync.changeText(screen.getByLabelText('Subject'), 'Deposit not showing');
-  await fireEventAsync.changeText(screen.getByLabelText('Description'), 'I sent 500 USDT.');
+  await enterText('Subject', 'Deposit not showing');
+  await enterText('Description', 'I sent 500 USDT.');
 
   /** Submits, waits for the thread to open, and returns every body that was sent. */
   async function submitForm() {
-    await pressButton('Submit request');
+    await pressControl('Submit request');
     await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.supportThread));
     return fakeApi.listRequests(CREATE_ROUTE).map((request) => request.body);
   }
@@ -35,14 +34,14 @@ async function renderFilledForm({ params, pickedImages = [] } = {}) {
 
 async function submitWithServerError(fakeApi) {
   fakeApi.routes[CREATE_ROUTE] = createProblemResponse(500, 'internal_error');
-  await pressButton('Submit request');
+  await pressControl('Submit request');
   await screen.findByText('Something went wrong on our side. Try again.');
   fakeApi.routes[CREATE_ROUTE] = buildSupportRequest();
 }
 
 test('an empty form shows an error at each field', async () => {
   await renderWithProviders(<NewRequestScreen />);
-  await pressButton('Submit request');
+  await pressControl('Submit request');
   for (const message of ['Choose a category.', 'Enter a subject.', 'Describe what happened.']) {
     expect(screen.getByText(message)).toBeOnTheScreen();
   }
@@ -66,8 +65,8 @@ test('submits only after the screenshots are uploaded', async () => {
   const { uploadRequests, submitForm } = await renderFilledForm({
     pickedImages: [buildPickedImage()],
   });
-  await pressButton('Add screenshots');
-  await pressButton('Submit request');
+  await pressControl('Add screenshots');
+  await pressControl('Submit request');
   expect(screen.getByText(/Wait for your screenshots/)).toBeOnTheScreen();
 
   await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
@@ -78,7 +77,7 @@ test('refuses a fourth screenshot and uploads the first three', async () => {
   const { uploadRequests } = await renderFilledForm({
     pickedImages: Array(4).fill(buildPickedImage()),
   });
-  await pressButton('Add screenshots');
+  await pressControl('Add screenshots');
   expect(screen.getByText('You can attach up to 3 screenshots.')).toBeOnTheScreen();
   expect(uploadRequests).toHaveLength(3);
 });
@@ -87,7 +86,7 @@ test('a screenshot that is uploading stays in the draft when the form is reopene
   const { navigationRef, uploadRequests, submitForm } = await renderFilledForm({
     pickedImages: [buildPickedImage()],
   });
-  await pressButton('Add screenshots');
+  await pressControl('Add screenshots');
   await reopenScreen(navigationRef);
   await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
   expect(await submitForm()).toMatchObject([{ attachments: ['upload-1'] }]);
@@ -97,7 +96,7 @@ test('the form has no screenshots after a successful submit', async () => {
   const { navigationRef, uploadRequests, submitForm } = await renderFilledForm({
     pickedImages: [buildPickedImage()],
   });
-  await pressButton('Add screenshots');
+  await pressControl('Add screenshots');
   await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
   await submitForm();
   await reopenScreen(navigationRef);

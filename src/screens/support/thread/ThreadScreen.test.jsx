@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
+import { enterText, pressControl } from '../../../../test/formActions';
 import { buildPickedImage, mockUploadRequests } from '../../../../test/mockUploadRequests';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { reopenScreen } from '../../../../test/reopenScreen';
@@ -14,8 +15,6 @@ const SEND_ROUTE = 'POST /support-requests/1042/messages';
 const READ_MARK_ROUTE = 'PUT /support-requests/1042/read-mark';
 
 const REPLY = buildSupportMessage({ id: '2', sender: 'agent', text: 'We can see your deposit.' });
-
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
 /** `storedMessages` is the server's list, newest first. */
 async function renderThread({ request, replies = [] } = {}) {
@@ -34,8 +33,8 @@ async function renderThread({ request, replies = [] } = {}) {
 }
 
 async function sendText(text) {
-  await fireEventAsync.changeText(screen.getByLabelText('Write a message'), text);
-  await pressButton('Send');
+  await enterText('Write a message', text);
+  await pressControl('Send');
 }
 
 test('shows an agent reply from the socket', async () => {
@@ -88,7 +87,7 @@ test('Retry sends a failed message with the same clientMessageId', async () => {
   await sendText('Any news?');
   await screen.findByText(/^Not sent/);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
   await screen.findByText(/^Not sent/);
   const [firstAttempt, secondAttempt] = fakeApi.listRequests(SEND_ROUTE);
   expect(secondAttempt.body).toEqual(firstAttempt.body);
@@ -115,7 +114,7 @@ test('marks a visible reply as read', async () => {
 test('a screenshot stays in the composer when the thread is reopened', async () => {
   const uploadRequests = mockUploadRequests();
   const { navigationRef } = await renderThread();
-  await pressButton('Add screenshots');
+  await pressControl('Add screenshots');
   await act(async () => uploadRequests[0].respond(200, { id: 'upload-1' }));
   await reopenScreen(navigationRef);
   expect(await screen.findByRole('button', { name: 'Remove screenshot.png' })).toBeOnTheScreen();
