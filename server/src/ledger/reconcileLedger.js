@@ -1,4 +1,4 @@
-import { runTransaction } from '../db/queries.js';
+import { overrideQueryTimeout, runTransaction } from '../db/queries.js';
 import { listMarginLocks } from '../futures/positionRepository.js';
 import { listOrderLocks } from '../orders/orderRepository.js';
 import {
@@ -10,6 +10,9 @@ import {
   listSystemTotals,
   listWithdrawalLocks,
 } from './reconciliationRepository.js';
+
+// The checks read the whole ledger, which can take longer than the pool's timeout.
+const QUERY_TIMEOUT_MS = 60 * 60 * 1000;
 
 /** Everything that holds locked funds. Each function lists `{ accountId, asset, amount }`. */
 const LOCK_SOURCES = [listOrderLocks, listMarginLocks, listWithdrawalLocks];
@@ -37,12 +40,13 @@ const CHECKS = {
 export function reconcileLedger(pool) {
   return runTransaction(pool, async (client) => {
     await client.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+    const db = overrideQueryTimeout(client, QUERY_TIMEOUT_MS);
     const discrepancies = [];
     for (const [check, listMismatches] of Object.entries(CHECKS)) {
-      const mismatches = await listMismatches(client);
+      const mismatches = await listMismatches(db);
       discrepancies.push(...mismatches.map((mismatch) => ({ check, ...mismatch })));
     }
-    const systemTotals = await listSystemTotals(client);
+    const systemTotals = await listSystemTotals(db);
     return { isBalanced: discrepancies.length === 0, discrepancies, systemTotals };
   });
 }

@@ -15,7 +15,8 @@ const QUERY_TIMEOUT_MS = 30_000;
 const SESSION_SETTINGS = `
   SET tcp_keepalives_idle = 1;
   SET tcp_keepalives_interval = 1;
-  SET tcp_keepalives_count = 3`;
+  SET tcp_keepalives_count = 3;
+  SET tcp_user_timeout = '4s'`;
 
 export const createUnavailableError = () =>
   new ApiError(
