@@ -9,21 +9,14 @@ import {
   openProfile,
   signOutFromProfile,
 } from './support/profile.js';
+import { signUpTrader } from './support/signUpTrader.js';
 
 test('acceptance check 1: signing up with an e-mail code and a PIN opens Markets and an empty Wallet', async ({
   page,
   server,
 }) => {
   const email = `${randomUUID()}@example.com`;
-  await page.goto('/');
-  await page.getByLabel('E-mail address').fill(email);
-  const { code } = await readEmailCode(server, email, () => clickButton(page, 'Continue'));
-  await page.getByLabel('6-digit code').fill(code);
-
-  await enterPin(page, TEST_PIN);
-  await enterPin(page, TEST_PIN);
-  await page.getByRole('checkbox').click();
-  await clickButton(page, 'Finish setup');
+  await signUpTrader(page, server, email);
 
   await expect(page.getByRole('tab', { name: 'Markets', selected: true })).toBeVisible();
   await openTab(page, 'Wallet');

@@ -7,7 +7,7 @@ import {
   getButton,
   getInput,
   getNewestItem,
-  placeOrder,
+  openPosition,
 } from './support/trading.js';
 
 const FUNDED_USER = { balances: { USDT: '100' } };
@@ -68,13 +68,7 @@ test('closing a position at market unlocks its margin and lists it in Futures hi
   signInTrader,
 }) => {
   const trader = await signInTrader(FUNDED_USER);
-  await placeOrder(trader, {
-    symbol: 'BTCUSDT',
-    side: 'sell',
-    type: 'market',
-    qty: '0.002',
-    leverage: 10,
-  });
+  await openPosition(trader, { side: 'sell', qty: '0.002', leverage: 10 });
   await openTab(page, 'Futures');
   await getButton(page, 'Close').click();
   await getButton(page, 'Close at market').click();

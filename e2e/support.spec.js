@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { MAX_UPLOAD_BYTES } from '@daric/trading-rules/uploads';
 import { createTestImage } from '../server/test/support/uploads.js';
 import { confirmAction, signInStaff, test } from './support/console.js';
-import { readEmailCode } from './support/emails.js';
-import { enterPin } from './support/enterPin.js';
-import { expect, getVisibleText, openTab, TEST_PIN } from './support/fixtures.js';
+import { expect, getVisibleText, openTab } from './support/fixtures.js';
 import { clickButton, fillVerificationForm, openProfile } from './support/profile.js';
+import { signUpTrader } from './support/signUpTrader.js';
 import {
   attachFiles,
   buildPngFile,
@@ -75,14 +74,7 @@ test('a new trader signs up, is approved in the console and makes a first trade'
   const email = `${randomUUID()}@example.com`;
 
   await test.step('sign up', async () => {
-    await page.goto('/');
-    await page.getByLabel('E-mail address').fill(email);
-    const { code } = await readEmailCode(server, email, () => clickButton(page, 'Continue'));
-    await page.getByLabel('6-digit code').fill(code);
-    await enterPin(page, TEST_PIN);
-    await enterPin(page, TEST_PIN);
-    await page.getByRole('checkbox').click();
-    await clickButton(page, 'Finish setup');
+    await signUpTrader(page, server, email);
   });
 
   await test.step('submit the verification', async () => {

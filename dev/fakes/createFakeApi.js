@@ -28,10 +28,13 @@ export function createFakeApi(routes = {}) {
     return result instanceof Response ? result.clone() : Response.json(result ?? null);
   }
 
+  const listRequests = (route) => requests.filter((request) => request.route === route);
+
   return {
     fetch,
     routes,
     requests,
-    listRequests: (route) => requests.filter((request) => request.route === route),
+    listRequests,
+    listBodies: (route) => listRequests(route).map(({ body }) => body),
   };
 }

@@ -7,7 +7,13 @@ import {
   openFullChart,
 } from '../support/markets.js';
 import { openAsVisitor } from '../support/openAsVisitor.js';
-import { getButton, getInput, getScaledPrice, placeOrder } from '../support/trading.js';
+import {
+  getButton,
+  getInput,
+  getScaledPrice,
+  openPosition,
+  placeOrder,
+} from '../support/trading.js';
 
 const FUNDED_USER = { balances: { USDT: '9000' } };
 
@@ -75,12 +81,8 @@ test('spot chart', async ({ page, signInTrader }) => {
 
 test('futures chart with a position', async ({ page, signInTrader }) => {
   const trader = await signInTrader(FUNDED_USER);
-  await placeOrder(trader, {
-    symbol: 'BTCUSDT',
-    side: 'buy',
-    type: 'market',
+  await openPosition(trader, {
     qty: '0.25',
-    leverage: 20,
     tp: await getScaledPrice(trader.api, 'BTCUSDT', 1.02),
     sl: await getScaledPrice(trader.api, 'BTCUSDT', 0.995),
   });

@@ -8,7 +8,7 @@ const captureState = createScreenCapturer('convert');
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 /** Stops the page's date `durationMs` ahead, so that a quote does not expire during a capture. */
-async function freezeDateAhead(page, durationMs) {
+async function freezeDateAtOffset(page, durationMs) {
   await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + durationMs);
 }
 
@@ -47,10 +47,10 @@ test('convert quote, from the first visit to the result', async ({ page, signInT
   await captureState(page, 'No conversions yet', 'history-empty');
   await requestQuote(page, '250');
   await expect(getVisibleText(page, 'Your rate is locked')).toBeVisible();
-  await freezeDateAhead(page, 3000);
+  await freezeDateAtOffset(page, 3000);
   await captureState(page, 'A new quote follows', 'quote');
 
-  await freezeDateAhead(page, 8000);
+  await freezeDateAtOffset(page, 8000);
   await expect(getVisibleText(page, 'Here is a new one')).toBeVisible();
   await clickButton(page, 'Confirm');
   await captureState(page, 'Nothing was converted', 'expired');
@@ -64,7 +64,7 @@ test('convert quote, from the first visit to the result', async ({ page, signInT
     { times: 1 },
   );
   await requestQuote(page, '200');
-  await freezeDateAhead(page, 1000);
+  await freezeDateAtOffset(page, 1000);
   await clickButton(page, 'Confirm');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureState(page, 'Waiting for the result', 'lost-reply');

@@ -5,6 +5,7 @@ import {
   getButton,
   getInput,
   getScaledPrice,
+  openPosition,
   placeOrder,
   selectOrderOption,
 } from '../support/trading.js';
@@ -96,13 +97,7 @@ test('halted futures market', async ({ page, server, signInTrader }) => {
   const setStatus = (status) =>
     server.context.services.engine.execute('setMarketStatus', { symbol: 'BTCUSDT', status });
   const trader = await signInTrader(FUNDED_USER);
-  await placeOrder(trader, {
-    symbol: 'BTCUSDT',
-    side: 'buy',
-    type: 'market',
-    qty: '0.1',
-    leverage: 20,
-  });
+  await openPosition(trader);
   await setStatus('halted');
   try {
     // The app fetches market statuses on reconnecting, and otherwise only once a minute.

@@ -1,6 +1,12 @@
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, getVisibleText, openTab, test } from '../support/fixtures.js';
-import { getButton, getInput, getScaledPrice, placeOrder } from '../support/trading.js';
+import {
+  getButton,
+  getInput,
+  getScaledPrice,
+  openPosition,
+  placeOrder,
+} from '../support/trading.js';
 import { sendDeposit } from '../support/transfers.js';
 
 const FUNDED_USER = { balances: { USDT: '9000', ETH: '2' } };
@@ -98,13 +104,7 @@ test('a margin call notification', async ({ page, signInTrader }) => {
     const positions = items.map((position) => ({ ...position, marginCallAt: position.createdAt }));
     await route.fulfill({ json: { items: positions, nextCursor: null } });
   });
-  await placeOrder(trader, {
-    symbol: 'BTCUSDT',
-    side: 'buy',
-    type: 'market',
-    qty: '0.1',
-    leverage: 20,
-  });
+  await openPosition(trader);
   await expect(page.getByText('Margin ratio above 80%')).toBeVisible();
   await captureScreen(page, 'notification-margin-call');
 });

@@ -8,6 +8,17 @@ export const getInput = (scope, name) => scope.getByRole('textbox', { name, exac
 export const placeOrder = (trader, order) =>
   trader.api.post('/orders', { clientOrderId: randomUUID(), ...order });
 
+/** Opens a position at market, by default a long of 0.1 BTC at 20x. */
+export const openPosition = (trader, overrides) =>
+  placeOrder(trader, {
+    symbol: 'BTCUSDT',
+    side: 'buy',
+    type: 'market',
+    qty: '0.1',
+    leverage: 20,
+    ...overrides,
+  });
+
 export async function getBalance(trader, asset) {
   const { items } = await trader.api.get('/balances');
   return items.find((balance) => balance.asset === asset);

@@ -18,12 +18,12 @@ function postFormData({ url, token, formData, signal, onProgress }) {
     const request = new XMLHttpRequest();
     let timeoutId;
 
-    function settle(result) {
+    function finishRequest(result) {
       clearTimeout(timeoutId);
       resolve(result);
     }
     function abortRequest(status) {
-      settle({ error: { status } });
+      finishRequest({ error: { status } });
       request.abort();
     }
     function restartTimeout() {
@@ -40,9 +40,9 @@ function postFormData({ url, token, formData, signal, onProgress }) {
     };
     request.onload = () => {
       const { status, response: data } = request;
-      settle(status < 300 && data ? { data } : { error: { status, data } });
+      finishRequest(status < 300 && data ? { data } : { error: { status, data } });
     };
-    request.onerror = () => settle({ error: { status: 'FETCH_ERROR' } });
+    request.onerror = () => finishRequest({ error: { status: 'FETCH_ERROR' } });
     signal.addEventListener('abort', () => abortRequest('ABORTED'));
     restartTimeout();
     request.send(formData);

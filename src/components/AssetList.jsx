@@ -27,16 +27,17 @@ const SCROLL_ANCHORING = { disabled: true };
 const getSymbol = (option) => option.symbol;
 
 /** Lists the matching assets: an exact symbol match, then holdings by value, then the rest by rank. */
-function useAssetOptions({ assets, filterAsset, searchText }) {
+function useAssetOptions({ assets, searchText }) {
   const store = useStore();
   const balances = useBalancesQuery().currentData?.items;
   return useMemo(() => {
     // Prices are read without subscribing, so that a tick does not move rows under the finger.
     const tickersBySymbol = selectTickersBySymbol(store.getState());
     const balancesByAsset = keyBy(balances, 'asset');
-    const options = filterBySearchText(assets, searchText, ({ symbol, name }) => [symbol, name])
-      .filter((asset) => filterAsset?.(asset) ?? true)
-      .map((asset) => ({ ...asset, available: balancesByAsset[asset.symbol]?.available }));
+    const options = filterBySearchText(assets, searchText, ({ symbol, name }) => [
+      symbol,
+      name,
+    ]).map((asset) => ({ ...asset, available: balancesByAsset[asset.symbol]?.available }));
     return orderBy(
       options,
       [
@@ -48,7 +49,7 @@ function useAssetOptions({ assets, filterAsset, searchText }) {
       ],
       ['desc', 'desc', 'desc', 'asc'],
     );
-  }, [assets, balances, filterAsset, searchText, store]);
+  }, [assets, balances, searchText, store]);
 }
 
 function AssetOptionRow({ option, isSelected, onSelect }) {
@@ -91,10 +92,7 @@ function AssetOptions({ value, onSelect, ...optionProps }) {
   );
 }
 
-/**
- * A searchable list of assets, holdings first. `value` and the argument of `onSelect` are symbols.
- * @param {(asset: object) => boolean} [props.filterAsset] Must be a stable reference.
- */
+/** A searchable list of assets, holdings first. `value` and the argument of `onSelect` are symbols. */
 export function AssetList(optionProps) {
   const { t } = useTranslation();
   const assetsQuery = useAssets();

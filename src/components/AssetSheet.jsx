@@ -3,7 +3,7 @@ import { AssetList } from './AssetList';
 import { BottomSheet } from './BottomSheet';
 
 /** A sheet that picks one asset and closes. `value` and the argument of `onChange` are symbols. */
-export function AssetSheet({ isOpen, title, value, filterAsset, onChange, onClose }) {
+export function AssetSheet({ isOpen, title, value, onChange, onClose }) {
   const { t } = useTranslation();
 
   function handleSelect(symbol) {
@@ -18,7 +18,7 @@ export function AssetSheet({ isOpen, title, value, filterAsset, onChange, onClos
       onClose={onClose}
       isFullHeight
     >
-      <AssetList value={value} filterAsset={filterAsset} onSelect={handleSelect} />
+      <AssetList value={value} onSelect={handleSelect} />
     </BottomSheet>
   );
 }

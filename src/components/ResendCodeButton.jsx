@@ -4,7 +4,7 @@ import { useCountdown } from '../hooks/useCountdown';
 import { TextButton } from './TextButton';
 
 /** Counts down to `availableAtMs`, then offers to send the code again. */
-export function ResendCodeButton({ availableAtMs, isBusy = false, onPress, style }) {
+export function ResendCodeButton({ availableAtMs, isBusy = false, onPress }) {
   const { t } = useTranslation();
   const seconds = useCountdown(availableAtMs);
   return (
@@ -12,7 +12,7 @@ export function ResendCodeButton({ availableAtMs, isBusy = false, onPress, style
       variant="body"
       label={seconds > 0 ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
       isDisabled={seconds > 0 || isBusy}
-      style={[styles.button, style]}
+      style={styles.button}
       onPress={() => onPress()}
     />
   );

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, GUTTER } from '../theme';
 
-// Room below the focused field for its error text.
+// Space below the focused field for its error text.
 const FIELD_CLEARANCE = 48;
 
 /**

@@ -23,8 +23,6 @@ const renderOnDevice = (element, { deviceLanguage, ...options } = {}) =>
     ...options,
   });
 
-const listBodies = (fakeApi, route) => fakeApi.listRequests(route).map(({ body }) => body);
-
 describe('at start', () => {
   const renderWelcome = (options) =>
     renderOnDevice(<WelcomeScreen />, { isSignedIn: false, ...options });
@@ -52,7 +50,7 @@ describe('at start', () => {
     await fireEventAsync.changeText(screen.getByLabelText('E-posta adresi'), 'ali@example.com');
     await fireEventAsync.press(screen.getByRole('button', { name: 'Devam' }));
     await waitFor(() =>
-      expect(listBodies(fakeApi, 'POST /auth/code')).toEqual([
+      expect(fakeApi.listBodies('POST /auth/code')).toEqual([
         { email: 'ali@example.com', language: 'tr' },
       ]),
     );
@@ -87,9 +85,7 @@ describe('a language chosen in Profile', () => {
 
   test('is stored on the account', async () => {
     const { fakeApi } = await selectTurkish();
-    await waitFor(() =>
-      expect(listBodies(fakeApi, 'PATCH /account')).toEqual([{ language: 'tr' }]),
-    );
+    await waitFor(() => expect(fakeApi.listBodies('PATCH /account')).toEqual([{ language: 'tr' }]));
   });
 });
 

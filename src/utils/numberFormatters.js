@@ -1,4 +1,5 @@
 import { countDecimalPlaces, Decimal, roundDown, roundHalfUp } from '@daric/trading-rules/decimal';
+import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import findLastKey from 'lodash/findLastKey';
 
 export const UNKNOWN_VALUE = '–';
@@ -51,7 +52,7 @@ export function createNumberFormatters(
   /** Formats an amount of `asset` without its symbol. USDT has at least two decimals. */
   const formatQty = (value, asset, options) =>
     formatNumber(value, {
-      minDecimals: options?.decimals ?? (asset === 'USDT' ? 2 : 0),
+      minDecimals: options?.decimals ?? (asset === QUOTE_ASSET ? 2 : 0),
       ...options,
     });
 

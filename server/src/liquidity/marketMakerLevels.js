@@ -17,7 +17,9 @@ export function* iterateMarketMakerLevels(market, side) {
   const { spotMarket, marketMakerAccount, tickSize, stepSize } = market;
   const isBid = side === 'buy';
   const roundToTick = isBid ? roundDownToIncrement : roundUpToIncrement;
-  let budget = marketMakerAccount.getBalance(isBid ? market.base : market.quote).available;
+  let remainingBalance = marketMakerAccount.getBalance(
+    isBid ? market.base : market.quote,
+  ).available;
 
   for (const level of spotMarket.pool.iterateLevels(side, stepSize)) {
     const price = roundToTick(level.price, tickSize);
@@ -26,14 +28,14 @@ export function* iterateMarketMakerLevels(market, side) {
     }
     const unitCost = isBid ? ONE : price.plus(price);
     const cost = unitCost.times(level.qty);
-    if (cost.gt(budget)) {
-      const qty = calculateAffordableQty({ amount: budget, price: unitCost, stepSize });
+    if (cost.gt(remainingBalance)) {
+      const qty = calculateAffordableQty({ amount: remainingBalance, price: unitCost, stepSize });
       if (qty.gt(ZERO)) {
         yield { price, qty };
       }
       return;
     }
     yield { price, qty: level.qty };
-    budget = budget.minus(cost);
+    remainingBalance = remainingBalance.minus(cost);
   }
 }

@@ -7,8 +7,8 @@ import { MAX_QUEUE_LENGTH } from '../../src/engine/writer/CommandQueue.js';
 import { WRITER_APPLICATION_NAME } from '../../src/engine/writer/WriterSession.js';
 import { ApiError } from '../../src/http/ApiError.js';
 import { cancelAllOrders } from '../../src/orders/orderCommands.js';
-import { startDatabaseProxy } from '../support/startDatabaseProxy.js';
-import { createTestConfig, startTestServer } from '../support/startTestServer.js';
+import { startProxiedServer } from '../support/startProxiedServer.js';
+import { createTestConfig } from '../support/startTestServer.js';
 import { expectReconciled, getBook, getOrder, listItems } from '../support/trading.js';
 import { createSpotFixture } from '../support/tradingFixture.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -19,10 +19,7 @@ let proxy;
 let server;
 
 beforeAll(async () => {
-  proxy = await startDatabaseProxy((await createTestConfig()).databaseUrl);
-  server = await startTestServer({
-    config: { databaseUrl: proxy.databaseUrl, logLevel: 'silent' },
-  });
+  ({ proxy, server } = await startProxiedServer());
 });
 
 afterAll(async () => {
@@ -31,10 +28,10 @@ afterAll(async () => {
   proxy.close();
 });
 
-const execute = (type, payload) => server.services.engine.execute(type, payload);
+const executeCommand = (type, payload) => server.services.engine.execute(type, payload);
 
 const executeBid = (symbol, { userId }) =>
-  execute('placeOrder', { ...BID, symbol, userId, clientOrderId: randomUUID() });
+  executeCommand('placeOrder', { ...BID, symbol, userId, clientOrderId: randomUUID() });
 
 test('open orders keep their time priority across a restart', async () => {
   const { buyer, seller } = await createSpotFixture(server);
@@ -70,7 +67,7 @@ describe('a command that fails after changing the state', () => {
 
     const results = await Promise.allSettled([
       executeBid(symbol, buyer),
-      execute('cancelAndFail', { userId: buyer.userId }),
+      executeCommand('cancelAndFail', { userId: buyer.userId }),
       executeBid(symbol, buyer),
     ]);
 
@@ -89,7 +86,7 @@ describe('a lost connection', () => {
     const referenceId = randomUUID();
     proxy.breakAtCommit({ marker: referenceId, isCommitDelivered });
 
-    await execute('transferFunds', {
+    await executeCommand('transferFunds', {
       fromAccountId: buyer.userId,
       toAccountId: seller.userId,
       asset: 'USDT',
@@ -116,7 +113,7 @@ describe('a lost connection', () => {
 
 test('a full queue refuses further commands with engine_overloaded', async () => {
   const results = await Promise.allSettled(
-    Array.from({ length: MAX_QUEUE_LENGTH + 1 }, () => execute('ping')),
+    Array.from({ length: MAX_QUEUE_LENGTH + 1 }, () => executeCommand('ping')),
   );
 
   expect(results[0].status).toBe('fulfilled');

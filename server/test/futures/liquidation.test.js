@@ -55,7 +55,7 @@ test('a gap past the stop-loss and liqPrice liquidates once and costs only the m
   expect(await trader.getBalance()).toEqual({ available: '676.8', locked: '0' });
 });
 
-test("the trader's own order in the way is cancelled", async () => {
+test("the trader's own order that the liquidation would match is cancelled", async () => {
   const { trader, openPosition, setMarkPrice } = await createFixture();
   await openPosition();
   const ownBid = await trader.placeBuy({ price: '60900', qty: '0.1', leverage: 20 });

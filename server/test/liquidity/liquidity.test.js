@@ -12,10 +12,10 @@ const MARKET_MAKER_ID = SYSTEM_ACCOUNT_IDS.futuresMarketMaker;
 
 const getServer = registerTradingServer();
 const createFixture = (settings) => createPoolFixture(getServer(), settings);
-const execute = (type, payload) => getServer().services.engine.execute(type, payload);
+const executeCommand = (type, payload) => getServer().services.engine.execute(type, payload);
 
 const getPool = async (symbol) =>
-  (await execute('listPools')).find((pool) => pool.symbol === symbol);
+  (await executeCommand('listPools')).find((pool) => pool.symbol === symbol);
 
 async function getMarketMakerBalance(asset) {
   const balances = await listBalances(getServer().pool, MARKET_MAKER_ID);
@@ -26,7 +26,7 @@ const listMarketMakerPositions = (symbol) =>
   listPositions(getServer().pool, { userId: MARKET_MAKER_ID, status: 'open', symbol, limit: 10 });
 
 async function reduceMarketMakerUsdt(targetBalance) {
-  await execute('transferFunds', {
+  await executeCommand('transferFunds', {
     fromAccountId: MARKET_MAKER_ID,
     toAccountId: SYSTEM_ACCOUNT_IDS.external,
     asset: 'USDT',
@@ -72,7 +72,7 @@ describe('spot pool', () => {
       USDT: '70000000',
     });
 
-    const pool = await execute('fundPool', { symbol: spotSymbol, baseAmount: '1000' });
+    const pool = await executeCommand('fundPool', { symbol: spotSymbol, baseAmount: '1000' });
 
     expect(pool).toMatchObject({
       initialPrice: price,
@@ -85,7 +85,7 @@ describe('spot pool', () => {
     await creditAccount(getServer(), SYSTEM_ACCOUNT_IDS.operator, { [base]: '100000' });
 
     await expect(
-      execute('fundPool', { symbol: spotSymbol, baseAmount: '100000' }),
+      executeCommand('fundPool', { symbol: spotSymbol, baseAmount: '100000' }),
     ).rejects.toMatchObject({ code: 'insufficient_balance' });
 
     expect(await getPool(spotSymbol)).toMatchObject({ baseBalance: '39062.5' });
@@ -252,7 +252,7 @@ describe('resting orders that the pool crosses', () => {
   test('a spot order fills at its own price when a hedge moves the pool', async () => {
     const { symbol, spotTrader, createTrader } = await createFixture();
     const trader = await createTrader('100000');
-    await execute('setMaxPositionNotional', { symbol, maxPositionNotional: '1000000' });
+    await executeCommand('setMaxPositionNotional', { symbol, maxPositionNotional: '1000000' });
     const ask = await spotTrader.placeSell({ price: '64010', qty: '1' });
 
     await trader.placeBuy({ qty: '10', leverage: 20 });

@@ -8,7 +8,7 @@ const BID = { side: 'buy', type: 'limit', price: '100', qty: '1' };
 
 const getServer = registerTradingServer();
 const createFixture = () => createSpotFixture(getServer());
-const execute = (type, payload) => getServer().services.engine.execute(type, payload);
+const executeCommand = (type, payload) => getServer().services.engine.execute(type, payload);
 
 describe('cancelling', () => {
   test('a repeated cancel returns the cancelled order', async () => {
@@ -101,7 +101,7 @@ describe('restrictions', () => {
     const { symbol, buyer } = await createFixture();
     const { id } = await buyer.placeBuy(BID);
 
-    await execute('setMarketStatus', { symbol, status: 'halted' });
+    await executeCommand('setMarketStatus', { symbol, status: 'halted' });
 
     await expectProblem(buyer.sendOrder(BID), 409, 'market_halted');
     await readBody(buyer.api.delete(`/orders/${id}`));
@@ -112,7 +112,7 @@ describe('restrictions', () => {
     const trader = await createSpotTrader({ USDT: '100000' });
     await Promise.all(
       Array.from({ length: MAX_OPEN_ORDERS }, () =>
-        execute('placeOrder', {
+        executeCommand('placeOrder', {
           ...BID,
           symbol,
           userId: trader.userId,

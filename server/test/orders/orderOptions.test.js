@@ -151,7 +151,7 @@ describe('PATCH /orders/{id}', () => {
     [{ qty: '0.5' }, 'qty_below_filled'],
     [{ price: '90.05' }, 'invalid_tick'],
     [{ price: '100' }, 'amendment_refused'],
-  ])('with %o returns %s, and the old order stands', async (changes, code) => {
+  ])('with %o returns %s, and the order is unchanged', async (changes, code) => {
     const { buyer, seller } = await createFixture();
     await seller.placeSell({ price: '100', qty: '1' });
     const order = await buyer.placeBuy({ price: '90', qty: '1', timeInForce: 'post_only' });

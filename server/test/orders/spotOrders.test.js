@@ -11,14 +11,14 @@ describe('limit orders', () => {
     const { buyer, seller } = await createFixture();
     const first = await seller.placeSell({ price: '101', qty: '1' });
     await seller.placeSell({ price: '101', qty: '1' });
-    const cheapest = await seller.placeSell({ price: '100', qty: '1' });
+    const bestAsk = await seller.placeSell({ price: '100', qty: '1' });
 
     const order = await buyer.placeBuy({ price: '105', qty: '2' });
 
     expect(order).toMatchObject({ status: 'filled', averagePrice: '100.5', filledQuoteQty: '201' });
     expect(await listItems(seller, '/fills')).toMatchObject([
       { orderId: first.id, price: '101', isMaker: true },
-      { orderId: cheapest.id, price: '100', isMaker: true },
+      { orderId: bestAsk.id, price: '100', isMaker: true },
     ]);
   });
 

@@ -20,7 +20,7 @@ export const isValidLeverage = (leverage, { maxLeverage }) =>
 export const clampLeverage = (leverage, { maxLeverage }) =>
   Math.min(Math.max(Math.trunc(leverage), 1), maxLeverage);
 
-export const calculateMargin = ({ notional, leverage }) =>
+const calculateMargin = ({ notional, leverage }) =>
   roundUp(Decimal(notional).div(leverage), QUOTE_PRECISION);
 
 /** Returns the `margin`, the `fee` and their `total` for opening `qty` at `price`. */

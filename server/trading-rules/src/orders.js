@@ -29,7 +29,7 @@ export function calculateProtectionPrice({ side, bestPrice, tickSize }) {
 
 /**
  * Returns the price at which an order locks funds: its limit `price`, or for a market order the
- * protection price (buy) or the expected price (sell). Null when there is no price to go by.
+ * protection price (buy) or the expected price (sell). Null when there is no reference price.
  */
 export function getLockPrice({ side, price, triggerPrice, bestPrice, tickSize }) {
   if (price) {

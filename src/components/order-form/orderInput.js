@@ -10,7 +10,7 @@ import {
 
 export const isPositive = (value) => Boolean(value) && Decimal(value).gt(0);
 
-const keepPositive = (value) => (value.gt(0) ? value.toString() : undefined);
+const toPositiveString = (value) => (value.gt(0) ? value.toString() : undefined);
 
 /**
  * Rounds a typed price down to the tick, or up for a sell limit, so that a limit is never worse than
@@ -18,12 +18,12 @@ const keepPositive = (value) => (value.gt(0) ? value.toString() : undefined);
  */
 export function roundPrice(price, { tickSize }, limitSide) {
   const roundToIncrement = limitSide === 'sell' ? roundUpToIncrement : roundDownToIncrement;
-  return keepPositive(roundToIncrement(price || 0, tickSize));
+  return toPositiveString(roundToIncrement(price || 0, tickSize));
 }
 
 /** Rounds a typed qty down to the step. Returns undefined for an empty or zero result. */
 export const roundQty = (qty, { stepSize }) =>
-  keepPositive(roundDownToIncrement(qty || 0, stepSize));
+  toPositiveString(roundDownToIncrement(qty || 0, stepSize));
 
 /** Returns the power of ten of the base asset that is worth nearest to 1 USDT at `price`. */
 export function getQtyIncrement({ stepSize }, price) {

@@ -57,8 +57,6 @@ const pressButton = async (name) =>
 
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-const listBodies = (fakeApi, route) => fakeApi.listRequests(route).map(({ body }) => body);
-
 async function enterAmount(text) {
   await screen.findByText('Available 100.00');
   fireEvent.changeText(screen.getByLabelText('Amount to convert'), text);
@@ -90,7 +88,7 @@ test('a double tap on "Get quote" does not confirm the quote', async () => {
   await pressButton('Get quote');
   await pressButton('Confirm');
   await advanceTimers(100);
-  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([]);
+  expect(fakeApi.listBodies('POST /convert/execute')).toEqual([]);
 });
 
 test('Max quotes exactly the available amount', async () => {
@@ -99,7 +97,7 @@ test('Max quotes exactly the available amount', async () => {
   await pressButton('Max');
   await pressButton('Get quote');
   await screen.findByText('Your rate is locked');
-  expect(listBodies(fakeApi, 'POST /convert/quote')).toEqual([
+  expect(fakeApi.listBodies('POST /convert/quote')).toEqual([
     { fromAsset: 'BTC', toAsset: 'USDT', fromAmount: '0.00077922' },
   ]);
 });
@@ -127,12 +125,12 @@ test('Confirm executes a new quote only after it is accepted', async () => {
   await screen.findByRole('button', { name: 'Accept new quote' });
   await pressButton('Confirm');
   await advanceTimers(100);
-  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([]);
+  expect(fakeApi.listBodies('POST /convert/execute')).toEqual([]);
 
   await pressButton('Accept new quote');
   await pressButton('Confirm');
   await advanceTimers(100);
-  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([{ quoteId: 'quote-2' }]);
+  expect(fakeApi.listBodies('POST /convert/execute')).toEqual([{ quoteId: 'quote-2' }]);
 });
 
 test('Confirm stays in place while an expired quote has no replacement yet', async () => {
@@ -173,7 +171,7 @@ test('after a lost reply, Retry repeats the same quote even past its deadline', 
   await returnFromBackground(30_000);
   await pressButton('Retry');
   await advanceTimers(100);
-  expect(listBodies(fakeApi, 'POST /convert/execute')).toEqual([
+  expect(fakeApi.listBodies('POST /convert/execute')).toEqual([
     { quoteId: 'quote-1' },
     { quoteId: 'quote-1' },
   ]);
@@ -255,7 +253,7 @@ test('an amount above the limit offers the largest amount that works', async () 
   expect(await screen.findByRole('button', { name: 'Go to Trade' })).toBeOnTheScreen();
   await pressButton('Use this amount');
   await advanceTimers(100);
-  expect(listBodies(fakeApi, 'POST /convert/quote').at(-1).fromAmount).toBe('62.5');
+  expect(fakeApi.listBodies('POST /convert/quote').at(-1).fromAmount).toBe('62.5');
 });
 
 test('the button is disabled while offline', async () => {

@@ -1,4 +1,5 @@
 import { Decimal } from '@daric/trading-rules/decimal';
+import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import { getSpotSymbol } from '@daric/trading-rules/valuation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ function LimitCallout({ maxFromAmount, pair: { fromAsset, toAsset }, onUseAmount
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const openMarket = useOpenMarket();
-  const isBuy = fromAsset === 'USDT';
+  const isBuy = fromAsset === QUOTE_ASSET;
   const market = useMarket(getSpotSymbol(isBuy ? toAsset : fromAsset));
   const offeredAmount = Decimal(maxFromAmount).prec(LIMIT_SIGNIFICANT_DIGITS, Decimal.roundDown);
   const hasCapacity = offeredAmount.gt(0);

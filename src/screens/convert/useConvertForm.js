@@ -1,11 +1,12 @@
 import { countDecimalPlaces, Decimal } from '@daric/trading-rules/decimal';
+import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBalance } from '../../hooks/useBalance';
 import { useAsset } from '../../hooks/useCatalog';
 
-const getDefaultCounterpart = (asset) => (asset === 'USDT' ? 'BTC' : 'USDT');
+const getDefaultCounterpart = (asset) => (asset === QUOTE_ASSET ? 'BTC' : QUOTE_ASSET);
 
 function completePair({ toAsset, fromAsset = getDefaultCounterpart(toAsset) }) {
   return {

@@ -50,8 +50,8 @@ function ExitPriceField({
 }) {
   const { t } = useTranslation();
   const { formatPrice } = useMarketFormatters(market.symbol);
-  const { price, isMisplaced } = resolveExitPrice({ market, kind, value, side, entryPrice });
-  const isUsable = Boolean(price) && !isMisplaced;
+  const { price, hasSideViolation } = resolveExitPrice({ market, kind, value, side, entryPrice });
+  const isUsable = Boolean(price) && !hasSideViolation;
   const warningCode = isUsable && findWarningCode({ kind, side, price, liqPrice, markPrice });
   const direction = (kind === 'tp') === (side === 'long') ? 'above' : 'below';
   return (
@@ -63,7 +63,8 @@ function ExitPriceField({
       value={value}
       startValue={entryPrice}
       error={
-        isMisplaced && t(`futures.exit.mustBe.${direction}`, { price: formatPrice(entryPrice) })
+        hasSideViolation &&
+        t(`futures.exit.mustBe.${direction}`, { price: formatPrice(entryPrice) })
       }
       onChangeValue={onChangeValue}
     >

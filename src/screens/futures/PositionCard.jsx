@@ -45,7 +45,7 @@ function RiskLine({ position, marginRatio, liquidationDistance }) {
   );
 }
 
-function PositionFigures({ position, market }) {
+function PositionMetrics({ position, market }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatQty } = useFormatters();
@@ -123,7 +123,7 @@ export const PositionCard = memo(function PositionCard({ position, onSelectActio
   });
   return (
     <View style={[recordStyles.row, recordStyles.separated, styles.card]}>
-      <PositionFigures position={position} market={market} />
+      <PositionMetrics position={position} market={market} />
       <View style={styles.actions}>
         <Button
           variant="secondary"

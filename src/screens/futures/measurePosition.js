@@ -15,7 +15,7 @@ export function getMarginRatioColor(marginRatio) {
   return marginRatio.gte(ELEVATED_MARGIN_RATIO) ? 'accentText' : 'buy';
 }
 
-/** Returns the figures of an open position that follow the mark price, or `{}` while it is unknown. */
+/** Returns the metrics of an open position that follow the mark price, or `{}` while it is unknown. */
 export function measurePosition(position, markPrice, market) {
   if (!markPrice || !market) {
     return {};

@@ -8,6 +8,12 @@ import { roundPrice } from '../../components/order-form/orderInput';
  */
 export function resolveExitPrice({ market, kind, value, side, entryPrice }) {
   const price = roundPrice(value, market);
-  const isMisplaced = Boolean(entryPrice && findTpSlViolation({ side, entryPrice, [kind]: price }));
-  return { price, isMisplaced, isValid: value === '' || (Boolean(price) && !isMisplaced) };
+  const hasSideViolation = Boolean(
+    entryPrice && findTpSlViolation({ side, entryPrice, [kind]: price }),
+  );
+  return {
+    price,
+    hasSideViolation,
+    isValid: value === '' || (Boolean(price) && !hasSideViolation),
+  };
 }

@@ -5,7 +5,7 @@ const SIGNIFICANT_DIGIT_COUNT = 2;
 
 /**
  * Returns the largest position notional that the form allows, or null without a limit. The server's
- * default limit moves with every trade, so it is rounded down to a figure that holds still.
+ * default limit moves with every trade, so it is rounded down to a stable value.
  */
 export function usePositionLimit(market) {
   const limit = useTickerField(market.symbol, 'maxPositionNotional') ?? market.maxPositionNotional;

@@ -58,7 +58,7 @@ function limitOffer(offer, takerOrder, limits) {
  */
 
 /**
- * Works out what `order` would match as the taker. It changes nothing.
+ * Computes what `order` would match as the taker. It changes nothing.
  * @returns {MatchPlan}
  */
 export function planMatches(batch, order) {

@@ -29,7 +29,7 @@ class MarketState {
     this.applySettings(row);
   }
 
-  /** Takes over the settings that can change while a market has orders. */
+  /** Copies the settings that can change while a market has orders. */
   applySettings({ status, minNotional, maxPositionNotional }) {
     this.status = status;
     this.minNotional = Decimal(minNotional);

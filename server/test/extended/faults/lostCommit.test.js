@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { FAULT_TIMEOUT_MS } from '../../support/faults/faultSettings.js';
 import { expectOrdersAppliedOnce, runLoadWithFaults } from '../../support/faults/orderLoad.js';
-import { startDatabaseProxy } from '../../support/startDatabaseProxy.js';
-import { createTestConfig, startTestServer } from '../../support/startTestServer.js';
+import { startProxiedServer } from '../../support/startProxiedServer.js';
 import { expectProblem, expectReconciled, listItems } from '../../support/trading.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -11,10 +10,7 @@ let proxy;
 let server;
 
 beforeAll(async () => {
-  proxy = await startDatabaseProxy((await createTestConfig()).databaseUrl);
-  server = await startTestServer({
-    config: { databaseUrl: proxy.databaseUrl, logLevel: 'silent' },
-  });
+  ({ proxy, server } = await startProxiedServer());
 });
 
 afterAll(async () => {

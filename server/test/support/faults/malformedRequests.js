@@ -57,7 +57,7 @@ function buildUrl(operation, { values, replacements }) {
 }
 
 /** Builds a request that is valid except for `replacements`, source texts by parameter or field path. */
-export function buildRequest(operation, values, replacements = {}) {
+function buildRequest(operation, values, replacements = {}) {
   const bodySchema = getBodySchema(operation);
   return {
     method: operation.method,

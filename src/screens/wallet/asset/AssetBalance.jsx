@@ -1,3 +1,4 @@
+import { QUOTE_ASSET } from '@daric/trading-rules/notional';
 import { getTotalBalance } from '@daric/trading-rules/valuation';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, DetailRow, QueryContent } from '../../../components';
@@ -27,7 +28,7 @@ function BalanceBreakdown({ asset, balance }) {
         label={t('wallet.asset.total')}
         amount={formatAmount(total, asset)}
       >
-        {asset !== 'USDT' && <LiveValue asset={asset} amount={total} />}
+        {asset !== QUOTE_ASSET && <LiveValue asset={asset} amount={total} />}
       </AmountHeading>
       <Card>
         <DetailRow
