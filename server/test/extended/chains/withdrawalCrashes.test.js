@@ -29,7 +29,7 @@ async function startServerProcess() {
   await once(serverProcess, 'message');
 }
 
-async function armCrash(step) {
+async function scheduleCrash(step) {
   serverProcess.send(step);
   await once(serverProcess, 'message');
 }
@@ -85,7 +85,7 @@ test.each([
     address: await chain.createRecipient(),
     amount: '50',
   };
-  await armCrash(step);
+  await scheduleCrash(step);
   await requestWithdrawal(trader, withdrawal);
   await mineUntil(chain, () => serverProcess.signalCode === 'SIGKILL');
 

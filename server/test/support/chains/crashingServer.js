@@ -50,7 +50,7 @@ mail.enqueueMail = (client, message) => {
 
 process.on('message', (step) => {
   crashStep = step;
-  process.send('armed');
+  process.send('scheduled');
 });
 process.on('disconnect', () => process.exit());
 process.send({ port: await server.start() });

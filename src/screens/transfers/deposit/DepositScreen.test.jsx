@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
 import { buildTransfer, TRON_ADDRESS } from '../../../../test/buildTransfer';
+import { pressControl } from '../../../../test/formActions';
 import { ASSETS, MARKET_ROUTES } from '../../../../test/marketFixtures';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { DepositScreen } from './DepositScreen';
@@ -8,8 +9,6 @@ import { DepositScreen } from './DepositScreen';
 const USDT = ASSETS.find(({ symbol }) => symbol === 'USDT');
 const [TRON, ETHEREUM] = USDT.networks;
 
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 const createAssetRoute = (asset) => ({ 'GET /assets': { items: [asset] } });
 
 function renderDeposit(asset, { routes, services } = {}) {
@@ -26,7 +25,7 @@ function renderDeposit(asset, { routes, services } = {}) {
 
 test('requests the address of the chosen network only', async () => {
   const { fakeApi } = await renderDeposit('USDT');
-  await pressButton(/Ethereum/);
+  await pressControl(/Ethereum/);
   await screen.findByText('Your deposit address');
 
   expect(fakeApi.listRequests('GET /deposit-address')).toMatchObject([
@@ -36,8 +35,8 @@ test('requests the address of the chosen network only', async () => {
 
 test('copies the address without the spaces that group it', async () => {
   const { services } = await renderDeposit('USDT');
-  await pressButton(/Tron/);
-  await pressButton('Copy address');
+  await pressControl(/Tron/);
+  await pressControl('Copy address');
 
   expect(screen.getByText('TQm4 sYk8 RzB3 nE6u Jf5A th7X w2pL d9cVbG')).toBeOnTheScreen();
   expect(await services.clipboard.getText()).toBe(TRON_ADDRESS);
@@ -49,7 +48,7 @@ test('shares the tag with the address', async () => {
     routes: { 'GET /deposit-address': { address: 'rExampleAddress', memo: '0' } },
     services: { share: { shareText } },
   });
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(shareText).toHaveBeenCalledWith(
     expect.stringContaining('rExampleAddress\nDestination tag (required): 0'),
@@ -61,7 +60,7 @@ test('disables an unavailable network', async () => {
     routes: createAssetRoute({ ...USDT, networks: [{ ...TRON, depositEnabled: false }, ETHEREUM] }),
   });
   await screen.findByText('Your deposit address');
-  await pressButton('Network: Ethereum');
+  await pressControl('Network: Ethereum');
 
   expect(screen.getByRole('radio', { name: /Tron/ })).toBeDisabled();
 });
@@ -70,7 +69,7 @@ test('offers Convert for a trade-only asset', async () => {
   const { navigationRef } = await renderDeposit('ADA', {
     routes: createAssetRoute({ ...USDT, symbol: 'ADA', networks: [] }),
   });
-  await pressButton('Convert');
+  await pressControl('Convert');
 
   expect(navigationRef.getCurrentRoute().params).toMatchObject({
     screen: 'Trade',

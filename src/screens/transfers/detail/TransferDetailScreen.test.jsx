@@ -1,12 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildTransfer } from '../../../../test/buildTransfer';
+import { pressControl } from '../../../../test/formActions';
 import { MARKET_ROUTES } from '../../../../test/marketFixtures';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { ROUTES } from '../../../navigation/routeNames';
 import { TransferDetailScreen } from './TransferDetailScreen';
-
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 function renderDetail(transfer) {
   return renderWithProviders(<TransferDetailScreen />, {
@@ -28,11 +26,11 @@ test('follows the confirmation count', async () => {
 
 test('cancels an unsent withdrawal after confirmation', async () => {
   const { fakeApi } = await renderDetail(buildTransfer());
-  await pressButton('Cancel withdrawal');
+  await pressControl('Cancel withdrawal');
   const cancelledWithdrawal = buildTransfer({ status: 'failed', failureReason: 'cancelled' });
   fakeApi.routes['DELETE /withdrawals/7'] = cancelledWithdrawal;
   fakeApi.routes['GET /transfers/7'] = cancelledWithdrawal;
-  await pressButton('Yes, cancel it');
+  await pressControl('Yes, cancel it');
 
   expect(await screen.findByText('Cancelled by you')).toBeOnTheScreen();
   expect(fakeApi.listRequests('DELETE /withdrawals/7')).toHaveLength(1);
@@ -47,7 +45,7 @@ test('offers no cancellation once a withdrawal is sent', async () => {
 
 test('starts a support request with the reference of the transfer', async () => {
   const { navigationRef } = await renderDetail(buildTransfer());
-  await pressButton('Get help with this withdrawal');
+  await pressControl('Get help with this withdrawal');
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: ROUTES.newSupportRequest,

@@ -5,6 +5,7 @@ import { createFakeBiometrics, createFakeServices } from '../../../../dev/fakes/
 import { buildAccount } from '../../../../test/buildAccount';
 import { buildTransfer, TRON_ADDRESS } from '../../../../test/buildTransfer';
 import { enterPin } from '../../../../test/enterPin';
+import { enterText, pressControl } from '../../../../test/formActions';
 import { MARKET_ROUTES } from '../../../../test/marketFixtures';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { ROUTES } from '../../../navigation/routeNames';
@@ -20,9 +21,6 @@ const TRON_MISMATCH = createProblemResponse(422, 'invalid_address', {
 });
 
 const findEnabledButton = (name) => screen.findByRole('button', { name, disabled: false });
-const pressButton = async (name) => fireEventAsync.press(await findEnabledButton(name));
-const fillField = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const waitForSheetToClose = () =>
   waitFor(() =>
     expect(screen.queryByRole('heading', { name: /PIN|e-mail/ })).not.toBeOnTheScreen(),
@@ -50,16 +48,16 @@ function renderWithdraw({ asset = 'USDT', account, routes, services } = {}) {
 }
 
 async function chooseNetwork(name) {
-  await pressButton(/^Network:/);
+  await pressControl(/^Network:/);
   await fireEventAsync.press(screen.getByRole('radio', { name }));
 }
 
 async function confirmReview() {
   await chooseNetwork(/Tron/);
-  await fillField('Address', TRON_ADDRESS);
-  await fillField('Amount', '20');
-  await pressButton('Withdraw');
-  await pressButton('Confirm');
+  await enterText('Address', TRON_ADDRESS);
+  await enterText('Amount', '20');
+  await pressControl('Withdraw');
+  await pressControl('Confirm');
 }
 
 test('a rooted device gets a warning and no form', async () => {
@@ -80,7 +78,7 @@ test('a withdrawal hold shows when it ends', async () => {
 describe('the form', () => {
   test('subtracts the fee for Max', async () => {
     await renderWithdraw({ asset: 'XRP' });
-    await pressButton('Max');
+    await pressControl('Max');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('99');
   });
 
@@ -90,23 +88,23 @@ describe('the form', () => {
     ['10.1234567', 'Use at most 6 decimal places on this network.'],
   ])('explains why amount=%s is refused', async (amount, expectedMessage) => {
     await renderWithdraw({ asset: 'XRP' });
-    await fillField('Amount', amount);
+    await enterText('Amount', amount);
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('switches to the network of a misplaced address', async () => {
     await renderWithdraw();
     await chooseNetwork(/Ethereum/);
-    await fillField('Amount', '20');
-    await fillField('Address', TRON_ADDRESS);
-    await pressButton('Use Tron');
+    await enterText('Amount', '20');
+    await enterText('Address', TRON_ADDRESS);
+    await pressControl('Use Tron');
 
     expect(await findEnabledButton('Withdraw')).toBeOnTheScreen();
   });
 
   test('offers no switch to a network that lacks the asset', async () => {
     await renderWithdraw({ asset: 'ETH' });
-    await fillField('Address', TRON_ADDRESS);
+    await enterText('Address', TRON_ADDRESS);
     await screen.findByText('This address is for Tron, not Ethereum.');
 
     expect(screen.queryByText('Use Tron')).toBeNull();
@@ -119,7 +117,7 @@ describe('the form', () => {
       routes: { 'POST /addresses/parse': XRP_RECIPIENT },
       services: { qrScanner: { requestAccess: async () => 'granted', CameraView } },
     });
-    await pressButton('Scan a QR code');
+    await pressControl('Scan a QR code');
     await fireEventAsync(
       await screen.findByTestId('camera'),
       'scan',
@@ -133,9 +131,9 @@ describe('the form', () => {
 
   test('clears a filled tag when the address changes', async () => {
     await renderWithdraw({ asset: 'XRP', routes: { 'POST /addresses/parse': XRP_RECIPIENT } });
-    await fillField('Address', 'XExampleAddress');
+    await enterText('Address', 'XExampleAddress');
     await screen.findByDisplayValue('rExampleAddress');
-    await fillField('Address', '');
+    await enterText('Address', '');
 
     expect(screen.getByLabelText('Destination tag')).toHaveDisplayValue('');
   });
@@ -143,9 +141,9 @@ describe('the form', () => {
   test('offers to paste when the camera is denied', async () => {
     const { services } = await renderWithdraw();
     services.clipboard.setText(TRON_ADDRESS);
-    await pressButton('Scan a QR code');
+    await pressControl('Scan a QR code');
     await screen.findByText('Camera access is off');
-    await pressButton('Paste the address instead');
+    await pressControl('Paste the address instead');
 
     expect(await screen.findByDisplayValue(TRON_ADDRESS)).toBeOnTheScreen();
   });
@@ -156,7 +154,7 @@ describe('confirmation', () => {
     const { fakeApi, navigationRef } = await renderWithdraw();
     await confirmReview();
     await enterPin(PIN);
-    await fillField('6-digit code', CODE);
+    await enterText('6-digit code', CODE);
 
     await waitFor(() =>
       expect(navigationRef.getCurrentRoute()).toMatchObject({
@@ -173,7 +171,7 @@ describe('confirmation', () => {
       services: { biometrics: createFakeBiometrics() },
     });
     await confirmReview();
-    await fillField('6-digit code', CODE);
+    await enterText('6-digit code', CODE);
     await waitForSheetToClose();
 
     expect(listConfirmations(fakeApi)).toEqual([
@@ -191,7 +189,7 @@ describe('confirmation', () => {
     });
     await confirmReview();
     await enterPin('111111');
-    await fillField('6-digit code', CODE);
+    await enterText('6-digit code', CODE);
     await enterPin(PIN);
     await waitForSheetToClose();
 
@@ -211,8 +209,8 @@ describe('confirmation', () => {
     });
     await confirmReview();
     await enterPin(PIN);
-    await fillField('6-digit code', CODE);
-    await pressButton('Retry');
+    await enterText('6-digit code', CODE);
+    await pressControl('Retry');
     await waitForSheetToClose();
 
     expect(fakeApi.listRequests('POST /withdrawal-intents')).toHaveLength(1);
@@ -228,7 +226,7 @@ describe('confirmation', () => {
     });
     await confirmReview();
     await screen.findByText(/The network fee has changed/);
-    await pressButton('Confirm');
+    await pressControl('Confirm');
     await screen.findByText('Forgot PIN?');
 
     expect(fakeApi.listRequests('POST /withdrawal-intents')).toHaveLength(1);
