@@ -39,8 +39,8 @@ const PERPETUAL = {
 };
 
 export const BTC_SPOT = createMarket();
-export const ETH_SPOT = createMarket({ ...ETHER, symbol: 'ETH-USDT', qtyDisplayPrecision: 4 });
-export const XRP_SPOT = createMarket({
+const ETH_SPOT = createMarket({ ...ETHER, symbol: 'ETH-USDT', qtyDisplayPrecision: 4 });
+const XRP_SPOT = createMarket({
   symbol: 'XRP-USDT',
   base: 'XRP',
   baseName: 'XRP',
@@ -51,7 +51,7 @@ export const XRP_SPOT = createMarket({
   qtyDisplayPrecision: 1,
 });
 export const BTC_FUTURES = createMarket({ ...PERPETUAL, symbol: 'BTCUSDT' });
-export const ETH_FUTURES = createMarket({ ...ETHER, ...PERPETUAL, symbol: 'ETHUSDT' });
+const ETH_FUTURES = createMarket({ ...ETHER, ...PERPETUAL, symbol: 'ETHUSDT' });
 export const MARKETS = [BTC_SPOT, ETH_SPOT, XRP_SPOT, BTC_FUTURES, ETH_FUTURES];
 
 function createNetwork(code, name, overrides) {

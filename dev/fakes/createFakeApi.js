@@ -3,6 +3,9 @@ export function createProblemResponse(status, code, extensions) {
   return Response.json({ status, code, ...extensions }, { status });
 }
 
+/** A route that fails as `fetch` does without a connection. */
+export const rejectWithNetworkError = () => Promise.reject(new TypeError('Network request failed'));
+
 /**
  * Creates a `fetch` that answers from `routes` and records its `requests`.
  * @param {object} routes By "METHOD /path": a JSON body, or a function of `{ body, query }` that

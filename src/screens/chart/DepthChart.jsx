@@ -17,7 +17,7 @@ import { BookContent } from './BookContent';
 
 const PLOT_HEIGHT = 130;
 
-/** Builds the staircase of one side: the total rises at each level's price. */
+/** Builds the step line of one side: the total rises at each level's price. */
 const listStepCoordinates = (levels, getX, getY) =>
   levels.flatMap((level, index) => [
     [getX(level.price), getY(levels[index - 1]?.cumulativeQty ?? 0)],

@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components';
 
-/** Names the control that emptied the list, and offers the way out. `list` comes from `useMarketList`. */
+/** Names the control that emptied the list, and offers the next action. `list` comes from `useMarketList`. */
 export function EmptyMarketList({ list }) {
   const { t } = useTranslation();
   const isSearching = list.searchText !== '';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { createProblemResponse } from '../../../dev/fakes/createFakeApi';
+import { createProblemResponse, rejectWithNetworkError } from '../../../dev/fakes/createFakeApi';
 import { changeAppState } from '../../../test/changeAppState';
 import { createList, createTicker, MARKET_ROUTES } from '../../../test/marketFixtures';
 import { renderWithProviders } from '../../../test/renderWithProviders';
@@ -39,8 +39,6 @@ async function renderApp({ routes, ...options } = {}) {
   result.fakeApi.requests.length = 0;
   return result;
 }
-
-const rejectWithNetworkError = () => Promise.reject(new TypeError('Network request failed'));
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform, Text } from 'react-native';
-import { createProblemResponse } from '../../../../dev/fakes/createFakeApi';
+import { createProblemResponse, rejectWithNetworkError } from '../../../../dev/fakes/createFakeApi';
 import { createFakeBiometrics, createFakeStorage } from '../../../../dev/fakes/createFakeServices';
 import { buildAccount } from '../../../../test/buildAccount';
 import { changeAppState } from '../../../../test/changeAppState';
@@ -16,11 +16,10 @@ const PIN = '135790';
 const OTHER_PIN = '246801';
 const BALANCE_TEXT = '100 USDT';
 
-const failAsOffline = () => Promise.reject(new TypeError('Network request failed'));
 const OFFLINE_ROUTES = {
-  'GET /account': failAsOffline,
-  'POST /auth/pin/verify': failAsOffline,
-  'DELETE /auth/session': failAsOffline,
+  'GET /account': rejectWithNetworkError,
+  'POST /auth/pin/verify': rejectWithNetworkError,
+  'DELETE /auth/session': rejectWithNetworkError,
 };
 
 /** Renders a cold start with a stored session. */

@@ -12,8 +12,8 @@ import {
 } from './chartLayout';
 import { TimeLabels } from './TimeLabels';
 
-// Room to the right of the newest candle for its fill marker.
-const RIGHT_OVERHANG = 8;
+// Space to the right of the newest candle for its fill marker.
+const RIGHT_PADDING = 8;
 const BODY_WIDTH_RATIO = 0.7;
 const MARKER_RADIUS = 7;
 const MARKER_OFFSET = MARKER_RADIUS + 4;
@@ -99,7 +99,7 @@ export const CandleDrawing = memo(function CandleDrawing({
   const { colors } = useTheme();
   const { drawnCandles, candleWidth, indicatorLines } = layout;
   return (
-    <Svg width={drawnCandles.length * candleWidth + RIGHT_OVERHANG} height={CHART_HEIGHT}>
+    <Svg width={drawnCandles.length * candleWidth + RIGHT_PADDING} height={CHART_HEIGHT}>
       <CandlePaths layout={layout} isRising color={colors.chartUp} />
       <CandlePaths layout={layout} isRising={false} color={colors.chartDown} />
       {indicatorLines.map((line) => (

@@ -34,8 +34,8 @@ export function listTimeTicks(candles, interval, candleWidth, labelWidth = 0) {
   const ticks = [];
   for (let index = 0; index < candles.length - 1; index += 1) {
     // An interval without trades has no candle, which brings periods closer together.
-    const hasRoom = ticks.length === 0 || index - ticks.at(-1).index >= minIndexDistance;
-    if (hasRoom && startsPeriod(index, stepMinutes)) {
+    const hasMinDistance = ticks.length === 0 || index - ticks.at(-1).index >= minIndexDistance;
+    if (hasMinDistance && startsPeriod(index, stepMinutes)) {
       ticks.push({
         index,
         time: candles[index].openTime,
