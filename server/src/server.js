@@ -10,6 +10,7 @@ import { startJobRunner } from './jobs/jobRunner.js';
 import { createLogger } from './logger.js';
 
 const MAX_CONNECTION_COUNT = 40_000;
+const LISTEN_BACKLOG = 4096;
 const DRAIN_TIMEOUT_MS = 10_000;
 const CLOSE_TIMEOUT_MS = 2000;
 
@@ -75,7 +76,7 @@ export function createServer({
         jobs: mergeFeatureMaps('jobs'),
         schedules: mergeFeatureMaps('schedules'),
       });
-      await once(httpServer.listen(config.port, config.host), 'listening');
+      await once(httpServer.listen(config.port, config.host, LISTEN_BACKLOG), 'listening');
       return httpServer.address().port;
     },
 

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { ApiError } from './ApiError.js';
 import { createConcurrencyLimiter } from './concurrencyLimiter.js';
+import { consumeRetryDelayMs, recordRefusal } from './retryPacing.js';
 
 // docs/api.md states these limits.
 export const REQUEST_LIMIT = { name: 'requests', maxCount: 4000, maxCountPerAddress: 200 };
@@ -45,18 +46,37 @@ export function createAdmissionControl({ config, pool, services }) {
     }
   }
 
+  function admitOrRefuse(request, response, next) {
+    let releaseSlot;
+    try {
+      assertCanServe(response);
+      releaseSlot = acquireRequestSlot(request);
+    } catch (error) {
+      recordRefusal(request);
+      next(error);
+      return;
+    }
+    openResponses.add(response);
+    onRequestEnd(request, response, () => {
+      openResponses.delete(response);
+      releaseSlot();
+    });
+    next();
+  }
+
   return {
-    admitRequest(request, response, next) {
-      if (request.path !== LIVENESS_PATH) {
-        assertCanServe(response);
-        const releaseSlot = acquireRequestSlot(request);
-        openResponses.add(response);
-        onRequestEnd(request, response, () => {
-          openResponses.delete(response);
-          releaseSlot();
-        });
+    async admitRequest(request, response, next) {
+      if (request.path === LIVENESS_PATH) {
+        next();
+        return;
       }
-      next();
+      const retryDelayMs = consumeRetryDelayMs(request);
+      if (retryDelayMs > 0) {
+        await delay(retryDelayMs);
+      }
+      if (!request.socket.destroyed) {
+        admitOrRefuse(request, response, next);
+      }
     },
 
     admitUpload(request, response, next) {

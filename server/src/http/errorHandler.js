@@ -1,7 +1,7 @@
 import { toApiError } from './toApiError.js';
 
 const RETRYABLE_STATUSES = [429, 503];
-const DEFAULT_RETRY_AFTER_SECONDS = 1;
+export const DEFAULT_RETRY_AFTER_SECONDS = 1;
 
 export function createErrorHandler(logger) {
   return (error, request, response, next) => {

@@ -25,8 +25,8 @@ export function createWalletFeature(context) {
   return {
     service,
     handlers: createWalletHandlers(service),
-    jobs: { deleteExpiredIntents: service.deleteExpiredIntents },
-    schedules: { deleteExpiredIntents: '40 3 * * *' },
+    jobs: { delete_expired_intents: service.deleteExpiredIntents },
+    schedules: { delete_expired_intents: '40 3 * * *' },
     async start() {
       stopChainSync = await startChainSync(context);
     },
