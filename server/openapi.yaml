@@ -3,9 +3,9 @@ openapi: 3.0.3
 info:
   title: Daric API
   version: 0.1.0
-  description: Decimals are strings in plain notation without trailing zeros.
-    Times are ISO 8601 in UTC. Errors are RFC 9457 problem documents with a
-    stable `code`.
+  description: >-
+    Decimals are strings in plain notation without trailing zeros. Times are ISO
+    8601 in UTC. Errors are RFC 9457 problem documents with a stable `code`.
 security:
   - bearerToken: []
 paths:
@@ -16,10 +16,10 @@ paths:
       tags:
         - Account
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     patch:
       operationId: updateAccount
       summary: Sets the language of e-mails, or records an acceptance.
@@ -34,7 +34,7 @@ paths:
               additionalProperties: false
               properties:
                 language:
-                  $ref: "#/components/schemas/Language"
+                  $ref: '#/components/schemas/Language'
                 hasAcceptedTerms:
                   type: boolean
                   enum:
@@ -44,10 +44,10 @@ paths:
                   enum:
                     - true
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/code:
     post:
       operationId: sendSignInCode
@@ -67,12 +67,12 @@ paths:
                   type: string
                   maxLength: 320
                 language:
-                  $ref: "#/components/schemas/Language"
+                  $ref: '#/components/schemas/Language'
       responses:
-        "204":
+        '204':
           description: The code is queued.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/verify:
     post:
       operationId: verifySignInCode
@@ -93,31 +93,32 @@ paths:
                   type: string
                   maxLength: 320
                 code:
-                  $ref: "#/components/schemas/EmailCode"
+                  $ref: '#/components/schemas/EmailCode'
                 device:
-                  $ref: "#/components/schemas/DeviceDescription"
+                  $ref: '#/components/schemas/DeviceDescription'
                 language:
-                  $ref: "#/components/schemas/Language"
+                  $ref: '#/components/schemas/Language'
       responses:
-        "200":
-          $ref: "#/components/responses/SignIn"
+        '200':
+          $ref: '#/components/responses/SignIn'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/session:
     delete:
       operationId: deleteSession
       summary: Signs this device out.
       responses:
-        "204":
+        '204':
           description: The session is revoked.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/pin:
     post:
       operationId: setPin
       summary: Sets the first PIN, or changes it given `currentPin`.
-      description: A change holds withdrawals for 24 h, removes biometric keys and
-        signs other devices out.
+      description: >-
+        A change holds withdrawals for 24 h, removes biometric keys and signs
+        other devices out.
       tags:
         - Account
         - Devices
@@ -131,14 +132,14 @@ paths:
                 - pin
               properties:
                 pin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
                 currentPin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/pin/verify:
     post:
       operationId: verifyPin
@@ -154,21 +155,21 @@ paths:
                 - pin
               properties:
                 pin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/pin-reset/code:
     post:
       operationId: sendPinResetCode
       summary: E-mails a code with which this session can reset the PIN.
       responses:
-        "204":
+        '204':
           description: The code is queued.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/pin-reset/verify:
     post:
       operationId: verifyPinResetCode
@@ -183,12 +184,12 @@ paths:
                 - code
               properties:
                 code:
-                  $ref: "#/components/schemas/EmailCode"
+                  $ref: '#/components/schemas/EmailCode'
       responses:
-        "204":
+        '204':
           description: The code is right.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/pin-reset:
     post:
       operationId: resetPin
@@ -207,14 +208,14 @@ paths:
                 - pin
               properties:
                 code:
-                  $ref: "#/components/schemas/EmailCode"
+                  $ref: '#/components/schemas/EmailCode'
                 pin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/biometric-key:
     put:
       operationId: registerBiometricKey
@@ -233,26 +234,26 @@ paths:
                 - publicKey
               properties:
                 pin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
                 publicKey:
                   type: string
                   maxLength: 1024
                   description: An RSA-2048 key as base64 DER SPKI.
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     delete:
       operationId: deleteBiometricKey
       summary: Removes this device's biometric key.
       tags:
         - Account
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /devices:
     get:
       operationId: listDevices
@@ -260,7 +261,7 @@ paths:
       tags:
         - Devices
       responses:
-        "200":
+        '200':
           description: Every active session.
           content:
             application/json:
@@ -273,11 +274,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Device"
+                      $ref: '#/components/schemas/Device'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /devices/{id}:
     delete:
       operationId: deleteDevice
@@ -289,12 +290,12 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/Uuid"
+            $ref: '#/components/schemas/Uuid'
       responses:
-        "204":
+        '204':
           description: The session is revoked.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/passkey/register-options:
     post:
       operationId: createPasskeyRegistrationOptions
@@ -310,16 +311,16 @@ paths:
                 - pin
               properties:
                 pin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
       responses:
-        "200":
+        '200':
           description: PublicKeyCredentialCreationOptionsJSON.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/WebAuthnOptions"
+                $ref: '#/components/schemas/WebAuthnOptions'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/passkey/register:
     post:
       operationId: registerPasskey
@@ -337,30 +338,30 @@ paths:
                 - credential
               properties:
                 credential:
-                  $ref: "#/components/schemas/WebAuthnCredential"
+                  $ref: '#/components/schemas/WebAuthnCredential'
       responses:
-        "200":
+        '200':
           description: The new passkey.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Passkey"
+                $ref: '#/components/schemas/Passkey'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/passkey/assert-options:
     post:
       operationId: createPasskeyAssertionOptions
       summary: Starts a passkey sign-in.
       security: []
       responses:
-        "200":
+        '200':
           description: PublicKeyCredentialRequestOptionsJSON.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/WebAuthnOptions"
+                $ref: '#/components/schemas/WebAuthnOptions'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /auth/passkey/assert:
     post:
       operationId: assertPasskey
@@ -377,14 +378,14 @@ paths:
                 - credential
               properties:
                 credential:
-                  $ref: "#/components/schemas/WebAuthnCredential"
+                  $ref: '#/components/schemas/WebAuthnCredential'
                 device:
-                  $ref: "#/components/schemas/DeviceDescription"
+                  $ref: '#/components/schemas/DeviceDescription'
       responses:
-        "200":
-          $ref: "#/components/responses/SignIn"
+        '200':
+          $ref: '#/components/responses/SignIn'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /passkeys:
     get:
       operationId: listPasskeys
@@ -392,7 +393,7 @@ paths:
       tags:
         - Passkeys
       responses:
-        "200":
+        '200':
           description: Every passkey, newest first.
           content:
             application/json:
@@ -405,11 +406,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Passkey"
+                      $ref: '#/components/schemas/Passkey'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /passkeys/{id}:
     delete:
       operationId: deletePasskey
@@ -421,21 +422,22 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/Uuid"
+            $ref: '#/components/schemas/Uuid'
       responses:
-        "204":
+        '204':
           description: The passkey is removed.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /convert/quote:
     post:
       operationId: createQuote
       summary: Quotes a conversion for 10 s, replacing the trader's previous quote.
-      description: "Refusals: `same_asset`, `convert_unavailable` (with `asset`),
+      description: >-
+        Refusals: `same_asset`, `convert_unavailable` (with `asset`),
         `convert_amount_too_precise` (with `precision`),
         `convert_amount_too_small`, `convert_limit_exceeded` (with
         `maxFromAmount`), `insufficient_balance`, `kyc_required` and
-        `account_frozen`."
+        `account_frozen`.
       requestBody:
         required: true
         content:
@@ -448,22 +450,25 @@ paths:
                 - fromAmount
               properties:
                 fromAsset:
-                  $ref: "#/components/schemas/AssetSymbol"
+                  $ref: '#/components/schemas/AssetSymbol'
                 toAsset:
-                  $ref: "#/components/schemas/AssetSymbol"
+                  $ref: '#/components/schemas/AssetSymbol'
                 fromAmount:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
       responses:
-        "200":
-          $ref: "#/components/responses/ConvertQuote"
+        '200':
+          $ref: '#/components/responses/ConvertQuote'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /convert/execute:
     post:
       operationId: executeQuote
-      summary: Executes a quote at its quoted amounts. A repeat returns the same result.
-      description: "Refusals: `quote_expired`, `convert_unavailable`,
-        `insufficient_balance`, `kyc_required` and `account_frozen`."
+      summary: >-
+        Executes a quote at its quoted amounts. A repeat returns the same
+        result.
+      description: >-
+        Refusals: `quote_expired`, `convert_unavailable`,
+        `insufficient_balance`, `kyc_required` and `account_frozen`.
       tags:
         - Balances
         - Conversions
@@ -479,12 +484,12 @@ paths:
                 - quoteId
               properties:
                 quoteId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
       responses:
-        "200":
-          $ref: "#/components/responses/ConvertQuote"
+        '200':
+          $ref: '#/components/responses/ConvertQuote'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /conversions:
     get:
       operationId: listConversions
@@ -492,10 +497,10 @@ paths:
       tags:
         - Conversions
       parameters:
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of executed quotes.
           content:
             application/json:
@@ -508,11 +513,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/ConvertQuote"
+                      $ref: '#/components/schemas/ConvertQuote'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /conversions/{id}:
     get:
       operationId: getConversion
@@ -522,27 +527,28 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/Uuid"
+            $ref: '#/components/schemas/Uuid'
       responses:
-        "200":
-          $ref: "#/components/responses/ConvertQuote"
+        '200':
+          $ref: '#/components/responses/ConvertQuote'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /account/deletion:
     post:
       operationId: requestDeletion
-      summary: Schedules the purge of all personal data in 14 days, and signs every
+      summary: >-
+        Schedules the purge of all personal data in 14 days, and signs every
         device out.
       responses:
-        "204":
+        '204':
           description: The deletion is scheduled.
-        "409":
+        '409':
           description: The code is `deletion_blocked`.
           content:
             application/problem+json:
               schema:
                 allOf:
-                  - $ref: "#/components/schemas/Problem"
+                  - $ref: '#/components/schemas/Problem'
                   - type: object
                     required:
                       - blockers
@@ -550,25 +556,26 @@ paths:
                       blockers:
                         type: array
                         items:
-                          $ref: "#/components/schemas/DeletionBlocker"
+                          $ref: '#/components/schemas/DeletionBlocker'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     delete:
       operationId: cancelDeletion
       summary: Cancels a scheduled deletion.
       tags:
         - Account
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /account/forfeits:
     post:
       operationId: forfeitDust
       summary: Gives up a whole balance that is too small to withdraw.
-      description: Refuses with `not_dust`, or with `balance_changed` unless `amount`
-        is the whole balance.
+      description: >-
+        Refuses with `not_dust`, or with `balance_changed` unless `amount` is
+        the whole balance.
       tags:
         - Balances
         - Ledger
@@ -584,14 +591,14 @@ paths:
                 - amount
               properties:
                 asset:
-                  $ref: "#/components/schemas/AssetSymbol"
+                  $ref: '#/components/schemas/AssetSymbol'
                 amount:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
       responses:
-        "204":
+        '204':
           description: The balance is zero.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /positions:
     get:
       operationId: listPositions
@@ -601,18 +608,18 @@ paths:
       parameters:
         - name: status
           in: query
-          description: "`closed` includes `liquidated`."
+          description: '`closed` includes `liquidated`.'
           schema:
             type: string
             enum:
               - open
               - closed
               - liquidated
-        - $ref: "#/components/parameters/SymbolFilter"
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/SymbolFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of positions.
           content:
             application/json:
@@ -625,28 +632,28 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Position"
+                      $ref: '#/components/schemas/Position'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /positions/{id}:
     parameters:
       - name: id
         in: path
         required: true
         schema:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
     get:
       operationId: getPosition
       summary: Returns one of the trader's positions.
       tags:
         - Positions
       responses:
-        "200":
-          $ref: "#/components/responses/Position"
+        '200':
+          $ref: '#/components/responses/Position'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     patch:
       operationId: updatePosition
       summary: Sets the exits or the margin of an open position. Null clears an exit.
@@ -663,26 +670,26 @@ paths:
               minProperties: 1
               properties:
                 tp:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 sl:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 trailingStopPct:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 targetMargin:
                   type: string
                   pattern: ^\d{1,20}(\.\d{1,8})?$
       responses:
-        "200":
-          $ref: "#/components/responses/Position"
+        '200':
+          $ref: '#/components/responses/Position'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /health:
     get:
       operationId: getHealth
       summary: Succeeds once the server can trade.
       security: []
       responses:
-        "200":
+        '200':
           description: The server is ready.
           content:
             application/json:
@@ -696,18 +703,19 @@ paths:
                     enum:
                       - ok
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /health/live:
     get:
       operationId: getLiveness
-      summary: Succeeds while the process serves HTTP. Also the app's reachability
+      summary: >-
+        Succeeds while the process serves HTTP. Also the app's reachability
         probe.
       security: []
       responses:
-        "204":
+        '204':
           description: The process is alive.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /balances:
     get:
       operationId: listBalances
@@ -715,7 +723,7 @@ paths:
       tags:
         - Balances
       responses:
-        "200":
+        '200':
           description: Every non-zero balance.
           content:
             application/json:
@@ -728,11 +736,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Balance"
+                      $ref: '#/components/schemas/Balance'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /tickers:
     get:
       operationId: listTickers
@@ -741,7 +749,7 @@ paths:
         - Markets
       security: []
       responses:
-        "200":
+        '200':
           description: One ticker per market.
           content:
             application/json:
@@ -754,21 +762,22 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Ticker"
+                      $ref: '#/components/schemas/Ticker'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /sparklines:
     get:
       operationId: listSparklines
-      summary: Lists the hourly prices of the last 24 h. The result is cached for a
+      summary: >-
+        Lists the hourly prices of the last 24 h. The result is cached for a
         minute.
       tags:
         - Markets
       security: []
       responses:
-        "200":
+        '200':
           description: One sparkline per market that traded in the last 24 h.
           content:
             application/json:
@@ -781,11 +790,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Sparkline"
+                      $ref: '#/components/schemas/Sparkline'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /markets/{symbol}/book:
     get:
       operationId: getOrderBook
@@ -794,7 +803,7 @@ paths:
         - Markets
       security: []
       parameters:
-        - $ref: "#/components/parameters/MarketSymbolPath"
+        - $ref: '#/components/parameters/MarketSymbolPath'
         - name: depth
           in: query
           description: Levels per side.
@@ -804,14 +813,14 @@ paths:
             maximum: 200
             default: 20
       responses:
-        "200":
+        '200':
           description: The levels of each side, best first.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/OrderBook"
+                $ref: '#/components/schemas/OrderBook'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /markets/{symbol}/trades:
     get:
       operationId: listTrades
@@ -820,11 +829,11 @@ paths:
         - Markets
       security: []
       parameters:
-        - $ref: "#/components/parameters/MarketSymbolPath"
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/MarketSymbolPath'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: A page of trades, newest first.
           content:
             application/json:
@@ -837,11 +846,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Trade"
+                      $ref: '#/components/schemas/Trade'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /markets/{symbol}/candles:
     get:
       operationId: listCandles
@@ -850,7 +859,7 @@ paths:
         - Markets
       security: []
       parameters:
-        - $ref: "#/components/parameters/MarketSymbolPath"
+        - $ref: '#/components/parameters/MarketSymbolPath'
         - name: interval
           in: query
           required: true
@@ -865,10 +874,10 @@ paths:
               - 4h
               - 1d
               - 1w
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: A page of candles, newest first.
           content:
             application/json:
@@ -881,11 +890,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Candle"
+                      $ref: '#/components/schemas/Candle'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /assets:
     get:
       operationId: listAssets
@@ -894,7 +903,7 @@ paths:
         - Markets
       security: []
       responses:
-        "200":
+        '200':
           description: Every asset, by rank.
           content:
             application/json:
@@ -907,11 +916,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Asset"
+                      $ref: '#/components/schemas/Asset'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /markets:
     get:
       operationId: listMarkets
@@ -920,7 +929,7 @@ paths:
         - Markets
       security: []
       responses:
-        "200":
+        '200':
           description: Every visible market, by the rank of its base asset.
           content:
             application/json:
@@ -933,11 +942,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Market"
+                      $ref: '#/components/schemas/Market'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /favourites:
     get:
       operationId: listFavourites
@@ -945,7 +954,7 @@ paths:
       tags:
         - Favourites
       responses:
-        "200":
+        '200':
           description: Every favourite.
           content:
             application/json:
@@ -958,11 +967,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Favourite"
+                      $ref: '#/components/schemas/Favourite'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /favourites/{symbol}:
     put:
       operationId: addFavourite
@@ -970,24 +979,24 @@ paths:
       tags:
         - Favourites
       parameters:
-        - $ref: "#/components/parameters/MarketSymbolPath"
+        - $ref: '#/components/parameters/MarketSymbolPath'
       responses:
-        "204":
+        '204':
           description: The market is a favourite.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     delete:
       operationId: removeFavourite
       summary: Removes a market from the trader's favourites. Idempotent.
       tags:
         - Favourites
       parameters:
-        - $ref: "#/components/parameters/MarketSymbolPath"
+        - $ref: '#/components/parameters/MarketSymbolPath'
       responses:
-        "204":
+        '204':
           description: The market is not a favourite.
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /orders:
     post:
       operationId: placeOrder
@@ -1011,28 +1020,29 @@ paths:
                 - type
               properties:
                 clientOrderId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
                 symbol:
-                  $ref: "#/components/schemas/MarketSymbol"
+                  $ref: '#/components/schemas/MarketSymbol'
                 side:
-                  $ref: "#/components/schemas/OrderSide"
+                  $ref: '#/components/schemas/OrderSide'
                 type:
-                  $ref: "#/components/schemas/OrderType"
+                  $ref: '#/components/schemas/OrderType'
                 timeInForce:
-                  $ref: "#/components/schemas/TimeInForce"
+                  $ref: '#/components/schemas/TimeInForce'
                 qty:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 quoteQty:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 price:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 protectionPrice:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 triggerPrice:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 triggerDirection:
-                  description: The move that fires the trigger. By default, from the current price
-                    toward it.
+                  description: >-
+                    The move that fires the trigger. By default, from the
+                    current price toward it.
                   type: string
                   enum:
                     - rise
@@ -1041,16 +1051,16 @@ paths:
                   type: number
                   description: Required to open a futures position.
                 tp:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 sl:
-                  $ref: "#/components/schemas/NullableDecimal"
+                  $ref: '#/components/schemas/NullableDecimal'
                 positionId:
-                  $ref: "#/components/schemas/SerialId"
+                  $ref: '#/components/schemas/SerialId'
       responses:
-        "200":
-          $ref: "#/components/responses/Order"
+        '200':
+          $ref: '#/components/responses/Order'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     get:
       operationId: listOrders
       summary: Lists the trader's orders, newest first.
@@ -1059,23 +1069,23 @@ paths:
       parameters:
         - name: status
           in: query
-          description: "`open` includes `pending` and `partially_filled`."
+          description: '`open` includes `pending` and `partially_filled`.'
           schema:
             type: string
             enum:
               - open
               - closed
-        - $ref: "#/components/parameters/KindFilter"
-        - $ref: "#/components/parameters/SymbolFilter"
+        - $ref: '#/components/parameters/KindFilter'
+        - $ref: '#/components/parameters/SymbolFilter'
         - name: positionId
           in: query
           description: Selects the orders that close this position.
           schema:
-            $ref: "#/components/schemas/SerialId"
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+            $ref: '#/components/schemas/SerialId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of orders.
           content:
             application/json:
@@ -1088,11 +1098,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Order"
+                      $ref: '#/components/schemas/Order'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     delete:
       operationId: cancelAllOrders
       summary: Cancels the trader's open orders that match the filters.
@@ -1100,10 +1110,10 @@ paths:
         - Orders
         - Balances
       parameters:
-        - $ref: "#/components/parameters/KindFilter"
-        - $ref: "#/components/parameters/SymbolFilter"
+        - $ref: '#/components/parameters/KindFilter'
+        - $ref: '#/components/parameters/SymbolFilter'
       responses:
-        "200":
+        '200':
           description: The orders are cancelled.
           content:
             application/json:
@@ -1115,30 +1125,32 @@ paths:
                   cancelledCount:
                     type: integer
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /orders/{id}:
     parameters:
       - name: id
         in: path
         required: true
         schema:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
     get:
       operationId: getOrder
       summary: Returns one of the trader's orders.
       tags:
         - Orders
       responses:
-        "200":
-          $ref: "#/components/responses/Order"
+        '200':
+          $ref: '#/components/responses/Order'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     patch:
       operationId: amendOrder
-      summary: Changes an open order. If the change is refused, the order stays as it
+      summary: >-
+        Changes an open order. If the change is refused, the order stays as it
         was.
-      description: "`qty` is the new total, including the filled part. Only a
-        reduction of `qty` keeps the order's time priority."
+      description: >-
+        `qty` is the new total, including the filled part. Only a reduction of
+        `qty` keeps the order's time priority.
       tags:
         - Orders
         - Fills
@@ -1154,25 +1166,26 @@ paths:
               minProperties: 1
               properties:
                 price:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 qty:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 quoteQty:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 triggerPrice:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 triggerDirection:
-                  description: The move that reaches a changed `triggerPrice`. Inferred if
+                  description: >-
+                    The move that reaches a changed `triggerPrice`. Inferred if
                     omitted.
                   type: string
                   enum:
                     - rise
                     - fall
       responses:
-        "200":
-          $ref: "#/components/responses/Order"
+        '200':
+          $ref: '#/components/responses/Order'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     delete:
       operationId: cancelOrder
       summary: Cancels an open order. A repeat returns the cancelled order.
@@ -1180,10 +1193,10 @@ paths:
         - Orders
         - Balances
       responses:
-        "200":
-          $ref: "#/components/responses/Order"
+        '200':
+          $ref: '#/components/responses/Order'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /fills:
     get:
       operationId: listFills
@@ -1194,13 +1207,13 @@ paths:
         - name: orderId
           in: query
           schema:
-            $ref: "#/components/schemas/SerialId"
-        - $ref: "#/components/parameters/KindFilter"
-        - $ref: "#/components/parameters/SymbolFilter"
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+            $ref: '#/components/schemas/SerialId'
+        - $ref: '#/components/parameters/KindFilter'
+        - $ref: '#/components/parameters/SymbolFilter'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of fills.
           content:
             application/json:
@@ -1213,15 +1226,16 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Fill"
+                      $ref: '#/components/schemas/Fill'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /portfolio:
     get:
       operationId: getPortfolio
-      summary: Returns the inputs of the total value and of its change, from one
+      summary: >-
+        Returns the inputs of the total value and of its change, from one
         database snapshot.
       tags:
         - Portfolio
@@ -1230,19 +1244,20 @@ paths:
         - name: since
           in: query
           required: true
-          description: The start of the change's period, such as the trader's local
+          description: >-
+            The start of the change's period, such as the trader's local
             midnight.
           schema:
-            $ref: "#/components/schemas/Timestamp"
+            $ref: '#/components/schemas/Timestamp'
       responses:
-        "200":
+        '200':
           description: The trader's holdings.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Portfolio"
+                $ref: '#/components/schemas/Portfolio'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /portfolio/snapshots:
     get:
       operationId: listPortfolioSnapshots
@@ -1261,7 +1276,7 @@ paths:
               - 1M
               - 1y
       responses:
-        "200":
+        '200':
           description: Every snapshot at the range's resolution.
           content:
             application/json:
@@ -1274,15 +1289,16 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/PortfolioSnapshot"
+                      $ref: '#/components/schemas/PortfolioSnapshot'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /balances/{asset}/locks:
     get:
       operationId: listBalanceLocks
-      summary: Lists the 100 largest orders, positions and withdrawals that lock an
+      summary: >-
+        Lists the 100 largest orders, positions and withdrawals that lock an
         asset.
       tags:
         - Balances
@@ -1291,10 +1307,11 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/AssetSymbol"
+            $ref: '#/components/schemas/AssetSymbol'
       responses:
-        "200":
-          description: The locks, largest first. `unlistedAmount` is the sum of the
+        '200':
+          description: >-
+            The locks, largest first. `unlistedAmount` is the sum of the
             remaining ones.
           content:
             application/json:
@@ -1308,13 +1325,13 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/BalanceLock"
+                      $ref: '#/components/schemas/BalanceLock'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
                   unlistedAmount:
-                    $ref: "#/components/schemas/Decimal"
+                    $ref: '#/components/schemas/Decimal'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /ledger-entries:
     get:
       operationId: listLedgerEntries
@@ -1325,7 +1342,7 @@ paths:
         - name: asset
           in: query
           schema:
-            $ref: "#/components/schemas/AssetSymbol"
+            $ref: '#/components/schemas/AssetSymbol'
         - name: category
           in: query
           schema:
@@ -1339,10 +1356,10 @@ paths:
               - funding
               - fee
               - other
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of entries.
           content:
             application/json:
@@ -1355,11 +1372,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/LedgerEntry"
+                      $ref: '#/components/schemas/LedgerEntry'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /ledger-entries/{id}:
     get:
       operationId: getLedgerEntry
@@ -1369,22 +1386,23 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/SerialId"
+            $ref: '#/components/schemas/SerialId'
       responses:
-        "200":
+        '200':
           description: The entry.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/LedgerEntry"
+                $ref: '#/components/schemas/LedgerEntry'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /statements:
     post:
       operationId: sendStatement
-      summary: E-mails the trader a CSV statement of the entries from `from` until,
-        but excluding, `to`.
-      description: "Refusals: `invalid_period`, `statement_too_large` and `rate_limited`."
+      summary: >-
+        E-mails the trader a CSV statement of the entries from `from` until, but
+        excluding, `to`.
+      description: 'Refusals: `invalid_period`, `statement_too_large` and `rate_limited`.'
       requestBody:
         required: true
         content:
@@ -1396,11 +1414,11 @@ paths:
                 - to
               properties:
                 from:
-                  $ref: "#/components/schemas/Timestamp"
+                  $ref: '#/components/schemas/Timestamp'
                 to:
-                  $ref: "#/components/schemas/Timestamp"
+                  $ref: '#/components/schemas/Timestamp'
       responses:
-        "200":
+        '200':
           description: The e-mail is queued.
           content:
             application/json:
@@ -1412,7 +1430,7 @@ paths:
                   entryCount:
                     type: integer
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /support-requests:
     get:
       operationId: listSupportRequests
@@ -1420,10 +1438,10 @@ paths:
       tags:
         - Support
       parameters:
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of requests.
           content:
             application/json:
@@ -1436,16 +1454,17 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/SupportRequest"
+                      $ref: '#/components/schemas/SupportRequest'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     post:
       operationId: createSupportRequest
       summary: Opens a request. A repeated `clientRequestId` returns the same request.
-      description: "Error codes: `empty_text`, `too_many_attachments`,
-        `too_many_open_requests`."
+      description: >-
+        Error codes: `empty_text`, `too_many_attachments`,
+        `too_many_open_requests`.
       tags:
         - Support
       requestBody:
@@ -1461,51 +1480,51 @@ paths:
               additionalProperties: false
               properties:
                 clientRequestId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
                 category:
-                  $ref: "#/components/schemas/SupportCategory"
+                  $ref: '#/components/schemas/SupportCategory'
                 subject:
                   type: string
                   minLength: 1
                   maxLength: 120
                   pattern: ^[^\x00]*$
                 description:
-                  $ref: "#/components/schemas/SupportText"
+                  $ref: '#/components/schemas/SupportText'
                 attachments:
-                  $ref: "#/components/schemas/SupportAttachments"
+                  $ref: '#/components/schemas/SupportAttachments'
                 reference:
-                  $ref: "#/components/schemas/SupportReference"
+                  $ref: '#/components/schemas/SupportReference'
       responses:
-        "200":
-          $ref: "#/components/responses/SupportRequest"
+        '200':
+          $ref: '#/components/responses/SupportRequest'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /support-requests/{id}:
     parameters:
-      - $ref: "#/components/parameters/SupportRequestId"
+      - $ref: '#/components/parameters/SupportRequestId'
     get:
       operationId: getSupportRequest
       summary: Returns one request.
       tags:
         - Support
       responses:
-        "200":
-          $ref: "#/components/responses/SupportRequest"
+        '200':
+          $ref: '#/components/responses/SupportRequest'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /support-requests/{id}/messages:
     parameters:
-      - $ref: "#/components/parameters/SupportRequestId"
+      - $ref: '#/components/parameters/SupportRequestId'
     get:
       operationId: listSupportMessages
       summary: Lists the messages of a request, newest first.
       tags:
         - Support
       parameters:
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of messages.
           content:
             application/json:
@@ -1518,16 +1537,17 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/SupportMessage"
+                      $ref: '#/components/schemas/SupportMessage'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
     post:
       operationId: sendSupportMessage
-      summary: Adds a message and reopens the request. A repeated `clientMessageId`
+      summary: >-
+        Adds a message and reopens the request. A repeated `clientMessageId`
         returns the same message.
-      description: "Error codes: `empty_text`, `too_many_attachments`."
+      description: 'Error codes: `empty_text`, `too_many_attachments`.'
       tags:
         - Support
       requestBody:
@@ -1542,23 +1562,23 @@ paths:
               additionalProperties: false
               properties:
                 clientMessageId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
                 text:
-                  $ref: "#/components/schemas/SupportText"
+                  $ref: '#/components/schemas/SupportText'
                 attachments:
-                  $ref: "#/components/schemas/SupportAttachments"
+                  $ref: '#/components/schemas/SupportAttachments'
       responses:
-        "200":
+        '200':
           description: The stored message.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/SupportMessage"
+                $ref: '#/components/schemas/SupportMessage'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /support-requests/{id}/read-mark:
     parameters:
-      - $ref: "#/components/parameters/SupportRequestId"
+      - $ref: '#/components/parameters/SupportRequestId'
     put:
       operationId: markSupportRequestRead
       summary: Marks the replies up to `messageId` as read. The mark never moves back.
@@ -1575,25 +1595,25 @@ paths:
               additionalProperties: false
               properties:
                 messageId:
-                  $ref: "#/components/schemas/SerialId"
+                  $ref: '#/components/schemas/SerialId'
       responses:
-        "200":
-          $ref: "#/components/responses/SupportRequest"
+        '200':
+          $ref: '#/components/responses/SupportRequest'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /support-requests/{id}/resolution:
     parameters:
-      - $ref: "#/components/parameters/SupportRequestId"
+      - $ref: '#/components/parameters/SupportRequestId'
     post:
       operationId: resolveSupportRequest
       summary: Marks a request as resolved.
       tags:
         - Support
       responses:
-        "200":
-          $ref: "#/components/responses/SupportRequest"
+        '200':
+          $ref: '#/components/responses/SupportRequest'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /support-summary:
     get:
       operationId: getSupportSummary
@@ -1601,7 +1621,7 @@ paths:
       tags:
         - Support
       responses:
-        "200":
+        '200':
           description: The total over all requests.
           content:
             application/json:
@@ -1613,13 +1633,15 @@ paths:
                   unreadCount:
                     type: integer
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /uploads:
     post:
       operationId: createUpload
-      summary: Stores one JPEG, PNG or WebP image of at most 10 MB, upright and
-        without metadata.
-      description: Refuses with `payload_too_large`, `image_too_large` or
+      summary: >-
+        Stores one JPEG, PNG or WebP image of at most 10 MB, upright and without
+        metadata.
+      description: >-
+        Refuses with `payload_too_large`, `image_too_large` or
         `unsupported_image`. An upload that nothing refers to is deleted after
         24 h.
       requestBody:
@@ -1635,14 +1657,14 @@ paths:
                   type: string
                   format: binary
       responses:
-        "200":
+        '200':
           description: The stored image.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Upload"
+                $ref: '#/components/schemas/Upload'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /uploads/{id}:
     get:
       operationId: getUpload
@@ -1652,9 +1674,9 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/Uuid"
+            $ref: '#/components/schemas/Uuid'
       responses:
-        "200":
+        '200':
           description: The image.
           content:
             image/jpeg:
@@ -1662,13 +1684,14 @@ paths:
                 type: string
                 format: binary
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /account/verification:
     post:
       operationId: submitVerification
       summary: Submits an identity for review, which sets `kycStatus` to `pending`.
-      description: Refuses with `underage`, `invalid_date_of_birth`,
-        `upload_not_found` or `verification_already_submitted`.
+      description: >-
+        Refuses with `underage`, `invalid_date_of_birth`, `upload_not_found` or
+        `verification_already_submitted`.
       tags:
         - Account
       requestBody:
@@ -1696,32 +1719,32 @@ paths:
                   pattern: ^[A-Z]{2}$
                   description: ISO 3166-1 alpha-2.
                 documentUploadId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
                 selfieUploadId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
       responses:
-        "200":
-          $ref: "#/components/responses/User"
+        '200':
+          $ref: '#/components/responses/User'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /deposit-address:
     get:
       operationId: getDepositAddress
       summary: Returns the trader's permanent deposit address on a network.
-      description: "Error codes: `network_unavailable`."
+      description: 'Error codes: `network_unavailable`.'
       parameters:
         - name: asset
           in: query
           required: true
           schema:
-            $ref: "#/components/schemas/AssetSymbol"
+            $ref: '#/components/schemas/AssetSymbol'
         - name: network
           in: query
           required: true
           schema:
-            $ref: "#/components/schemas/NetworkCode"
+            $ref: '#/components/schemas/NetworkCode'
       responses:
-        "200":
+        '200':
           description: The address, and the tag on a network that shares one address.
           content:
             application/json:
@@ -1737,7 +1760,7 @@ paths:
                     type: string
                     nullable: true
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /transfers:
     get:
       operationId: listTransfers
@@ -1754,15 +1777,15 @@ paths:
               - withdrawal
         - name: status
           in: query
-          description: "`unfinished` selects `pending` and `confirming` transfers."
+          description: '`unfinished` selects `pending` and `confirming` transfers.'
           schema:
             type: string
             enum:
               - unfinished
-        - $ref: "#/components/parameters/Cursor"
-        - $ref: "#/components/parameters/Limit"
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
-        "200":
+        '200':
           description: One page of transfers.
           content:
             application/json:
@@ -1775,11 +1798,11 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/Transfer"
+                      $ref: '#/components/schemas/Transfer'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /transfers/{id}:
     get:
       operationId: getTransfer
@@ -1791,20 +1814,21 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/SerialId"
+            $ref: '#/components/schemas/SerialId'
       responses:
-        "200":
-          $ref: "#/components/responses/Transfer"
+        '200':
+          $ref: '#/components/responses/Transfer'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /addresses/parse:
     post:
       operationId: parseAddress
       summary: Validates an address or a payment URI and returns its parts.
-      description: "Error codes: `network_unavailable`, and `invalid_address`, whose
+      description: >-
+        Error codes: `network_unavailable`, and `invalid_address`, whose
         `reason` is `malformed`, `wrong_network` (with `detectedNetworks`),
         `wrong_asset`, `unsupported_request`, `invalid_amount`, `invalid_memo`
-        or `blocked`."
+        or `blocked`.
       requestBody:
         required: true
         content:
@@ -1817,14 +1841,14 @@ paths:
                 - addressOrUri
               properties:
                 asset:
-                  $ref: "#/components/schemas/AssetSymbol"
+                  $ref: '#/components/schemas/AssetSymbol'
                 network:
-                  $ref: "#/components/schemas/NetworkCode"
+                  $ref: '#/components/schemas/NetworkCode'
                 addressOrUri:
                   type: string
                   maxLength: 2048
       responses:
-        "200":
+        '200':
           description: The address in canonical form. Absent parts are null.
           content:
             application/json:
@@ -1841,13 +1865,14 @@ paths:
                     type: string
                     nullable: true
                   amount:
-                    $ref: "#/components/schemas/NullableDecimal"
+                    $ref: '#/components/schemas/NullableDecimal'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /addresses/recent:
     get:
       operationId: listRecentAddresses
-      summary: Lists up to 10 recipients of the trader's completed withdrawals on the
+      summary: >-
+        Lists up to 10 recipients of the trader's completed withdrawals on the
         networks of an asset.
       tags:
         - Transfers
@@ -1856,9 +1881,9 @@ paths:
           in: query
           required: true
           schema:
-            $ref: "#/components/schemas/AssetSymbol"
+            $ref: '#/components/schemas/AssetSymbol'
       responses:
-        "200":
+        '200':
           description: The recipients, most recently used first.
           content:
             application/json:
@@ -1871,19 +1896,20 @@ paths:
                   items:
                     type: array
                     items:
-                      $ref: "#/components/schemas/RecentAddress"
+                      $ref: '#/components/schemas/RecentAddress'
                   nextCursor:
-                    $ref: "#/components/schemas/NextCursor"
+                    $ref: '#/components/schemas/NextCursor'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /withdrawal-intents:
     post:
       operationId: createWithdrawalIntent
       summary: Validates a withdrawal and e-mails the code that confirms it.
-      description: "Error codes: `kyc_required`, `account_frozen`, `device_rooted`,
+      description: >-
+        Error codes: `kyc_required`, `account_frozen`, `device_rooted`,
         `withdrawal_hold` (with `holdUntil`), `network_unavailable`,
         `invalid_address`, `invalid_memo`, `too_many_decimals`,
-        `below_min_withdraw`, `insufficient_balance`."
+        `below_min_withdraw`, `insufficient_balance`.
       requestBody:
         required: true
         content:
@@ -1898,9 +1924,9 @@ paths:
                 - isDeviceRooted
               properties:
                 asset:
-                  $ref: "#/components/schemas/AssetSymbol"
+                  $ref: '#/components/schemas/AssetSymbol'
                 network:
-                  $ref: "#/components/schemas/NetworkCode"
+                  $ref: '#/components/schemas/NetworkCode'
                 address:
                   type: string
                   maxLength: 200
@@ -1909,11 +1935,11 @@ paths:
                   nullable: true
                   maxLength: 40
                 amount:
-                  $ref: "#/components/schemas/Decimal"
+                  $ref: '#/components/schemas/Decimal'
                 isDeviceRooted:
                   type: boolean
       responses:
-        "200":
+        '200':
           description: The intent. It locks no funds.
           content:
             application/json:
@@ -1926,24 +1952,26 @@ paths:
                   - expiresAt
                 properties:
                   id:
-                    $ref: "#/components/schemas/Uuid"
+                    $ref: '#/components/schemas/Uuid'
                   challenge:
                     type: string
                     description: The payload that the biometric key signs.
                   fee:
-                    $ref: "#/components/schemas/Decimal"
+                    $ref: '#/components/schemas/Decimal'
                   expiresAt:
-                    $ref: "#/components/schemas/Timestamp"
+                    $ref: '#/components/schemas/Timestamp'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /withdrawals:
     post:
       operationId: confirmWithdrawal
-      summary: Confirms an intent with its code and either the PIN or a biometric
+      summary: >-
+        Confirms an intent with its code and either the PIN or a biometric
         signature.
-      description: "Locks the amount and the fee. A repeat returns the same transfer.
-        Error codes: `invalid_code`, `invalid_pin`, `invalid_signature`,
-        `withdrawal_intent_expired`, `withdrawal_hold`, `insufficient_balance`."
+      description: >-
+        Locks the amount and the fee. A repeat returns the same transfer. Error
+        codes: `invalid_code`, `invalid_pin`, `invalid_signature`,
+        `withdrawal_intent_expired`, `withdrawal_hold`, `insufficient_balance`.
       tags:
         - Transfers
         - Balances
@@ -1958,24 +1986,24 @@ paths:
                 - code
               properties:
                 intentId:
-                  $ref: "#/components/schemas/Uuid"
+                  $ref: '#/components/schemas/Uuid'
                 code:
-                  $ref: "#/components/schemas/EmailCode"
+                  $ref: '#/components/schemas/EmailCode'
                 pin:
-                  $ref: "#/components/schemas/Pin"
+                  $ref: '#/components/schemas/Pin'
                 signature:
                   type: string
                   maxLength: 1024
       responses:
-        "200":
-          $ref: "#/components/responses/Transfer"
+        '200':
+          $ref: '#/components/responses/Transfer'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
   /withdrawals/{id}:
     delete:
       operationId: cancelWithdrawal
       summary: Cancels a pending withdrawal and unlocks its amount and fee.
-      description: "Error codes: `withdrawal_not_cancellable`."
+      description: 'Error codes: `withdrawal_not_cancellable`.'
       tags:
         - Transfers
         - Balances
@@ -1984,12 +2012,12 @@ paths:
           in: path
           required: true
           schema:
-            $ref: "#/components/schemas/SerialId"
+            $ref: '#/components/schemas/SerialId'
       responses:
-        "200":
-          $ref: "#/components/responses/Transfer"
+        '200':
+          $ref: '#/components/responses/Transfer'
         default:
-          $ref: "#/components/responses/Problem"
+          $ref: '#/components/responses/Problem'
 components:
   securitySchemes:
     bearerToken:
@@ -2001,7 +2029,7 @@ components:
       in: query
       description: The `nextCursor` of the previous page.
       schema:
-        $ref: "#/components/schemas/SerialId"
+        $ref: '#/components/schemas/SerialId'
     Limit:
       name: limit
       in: query
@@ -2015,7 +2043,7 @@ components:
       in: path
       required: true
       schema:
-        $ref: "#/components/schemas/MarketSymbol"
+        $ref: '#/components/schemas/MarketSymbol'
     KindFilter:
       name: kind
       in: query
@@ -2028,26 +2056,26 @@ components:
       name: symbol
       in: query
       schema:
-        $ref: "#/components/schemas/MarketSymbol"
+        $ref: '#/components/schemas/MarketSymbol'
     SupportRequestId:
       name: id
       in: path
       required: true
       schema:
-        $ref: "#/components/schemas/SerialId"
+        $ref: '#/components/schemas/SerialId'
   responses:
     Problem:
       description: The request was refused or failed.
       content:
         application/problem+json:
           schema:
-            $ref: "#/components/schemas/Problem"
+            $ref: '#/components/schemas/Problem'
     User:
       description: The signed-in user.
       content:
         application/json:
           schema:
-            $ref: "#/components/schemas/User"
+            $ref: '#/components/schemas/User'
     SignIn:
       description: The new session.
       content:
@@ -2064,37 +2092,37 @@ components:
               isNewUser:
                 type: boolean
               user:
-                $ref: "#/components/schemas/User"
+                $ref: '#/components/schemas/User'
     ConvertQuote:
       description: The quote.
       content:
         application/json:
           schema:
-            $ref: "#/components/schemas/ConvertQuote"
+            $ref: '#/components/schemas/ConvertQuote'
     Position:
       description: The position after the request.
       content:
         application/json:
           schema:
-            $ref: "#/components/schemas/Position"
+            $ref: '#/components/schemas/Position'
     Order:
       description: The order after the request.
       content:
         application/json:
           schema:
-            $ref: "#/components/schemas/Order"
+            $ref: '#/components/schemas/Order'
     SupportRequest:
       description: The request.
       content:
         application/json:
           schema:
-            $ref: "#/components/schemas/SupportRequest"
+            $ref: '#/components/schemas/SupportRequest'
     Transfer:
       description: The transfer.
       content:
         application/json:
           schema:
-            $ref: "#/components/schemas/Transfer"
+            $ref: '#/components/schemas/Transfer'
   schemas:
     Decimal:
       type: string
@@ -2190,9 +2218,9 @@ components:
         email:
           type: string
         language:
-          $ref: "#/components/schemas/Language"
+          $ref: '#/components/schemas/Language'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         kycStatus:
           type: string
           enum:
@@ -2209,20 +2237,20 @@ components:
           type: boolean
           description: The PIN must be reset after five failures.
         pinChangedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         biometricEnabled:
           type: boolean
           description: This session has a biometric key.
         termsAcceptedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         leverageRiskAcceptedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         withdrawalHoldUntil:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         frozenAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         deletionRequestedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
     Pin:
       type: string
       pattern: ^\d{6}$
@@ -2260,9 +2288,9 @@ components:
           type: string
           nullable: true
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         lastActiveAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         isCurrent:
           type: boolean
     WebAuthnOptions:
@@ -2305,9 +2333,9 @@ components:
           nullable: true
           description: The device that registered it.
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         lastUsedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
     ConvertQuote:
       type: object
       required:
@@ -2325,25 +2353,25 @@ components:
         - executedAt
       properties:
         id:
-          $ref: "#/components/schemas/Uuid"
+          $ref: '#/components/schemas/Uuid'
         fromAsset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         toAsset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         fromAmount:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         toAmount:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         rate:
           description: Units of `toAsset` per unit of `fromAsset`.
           allOf:
-            - $ref: "#/components/schemas/Decimal"
+            - $ref: '#/components/schemas/Decimal'
         marketRate:
           description: The rate at the pools' mid prices when the quote was made.
           allOf:
-            - $ref: "#/components/schemas/Decimal"
+            - $ref: '#/components/schemas/Decimal'
         fee:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         status:
           type: string
           enum:
@@ -2351,12 +2379,12 @@ components:
             - executed
             - expired
         expiresAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         expiresInMs:
           type: integer
           minimum: 0
         executedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
     DeletionBlocker:
       type: object
       required:
@@ -2371,11 +2399,11 @@ components:
             - order
             - transfer
         asset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         amount:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         side:
           type: string
           enum:
@@ -2393,12 +2421,13 @@ components:
           description: How a balance can be cleared.
     Position:
       type: object
-      description: "`qty`, `entryValue` and `margin` are zero once the position has
-        ended. `closedQty` is the total closed so far, at the average
-        `exitPrice`; `deleveragedQty` is its auto-deleveraged part.
-        `realisedPnl` excludes `fee` and `funding`; positive `funding` was
-        received. `marginCallAt` is set when the margin ratio passes 80%, and
-        cleared when it is back under 70%."
+      description: >-
+        `qty`, `entryValue` and `margin` are zero once the position has ended.
+        `closedQty` is the total closed so far, at the average `exitPrice`;
+        `deleveragedQty` is its auto-deleveraged part. `realisedPnl` excludes
+        `fee` and `funding`; positive `funding` was received. `marginCallAt` is
+        set when the margin ratio passes 80%, and cleared when it is back under
+        70%.
       required:
         - id
         - userId
@@ -2434,7 +2463,7 @@ components:
         userId:
           type: string
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         side:
           type: string
           enum:
@@ -2449,37 +2478,37 @@ components:
         leverage:
           type: integer
         qty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         entryValue:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         entryPrice:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         margin:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         liqPrice:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         bankruptcyPrice:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         tp:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         sl:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         trailingStopPct:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         trailingStopPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         closedQty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         exitPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         deleveragedQty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         realisedPnl:
-          $ref: "#/components/schemas/SignedDecimal"
+          $ref: '#/components/schemas/SignedDecimal'
         fee:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         funding:
-          $ref: "#/components/schemas/SignedDecimal"
+          $ref: '#/components/schemas/SignedDecimal'
         closeReason:
           description: The origin of the order that ended the position.
           type: string
@@ -2493,15 +2522,15 @@ components:
             - auto_deleveraging
             - null
         liquidationMarkPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         marginCallAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         updatedAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         closedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
     Balance:
       type: object
       required:
@@ -2513,15 +2542,16 @@ components:
         userId:
           type: string
         asset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         available:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         locked:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
     Ticker:
       type: object
-      description: Prices are null until the first trade. Only a futures ticker has
-        the mark, index, funding and position limit fields.
+      description: >-
+        Prices are null until the first trade. Only a futures ticker has the
+        mark, index, funding and position limit fields.
       required:
         - symbol
         - lastPrice
@@ -2534,33 +2564,33 @@ components:
         - updatedAt
       properties:
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         lastPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         openPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         highPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         lowPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         changePct:
-          $ref: "#/components/schemas/NullableSignedDecimal"
+          $ref: '#/components/schemas/NullableSignedDecimal'
         volume:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         quoteVolume:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         markPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         indexPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         fundingRate:
-          $ref: "#/components/schemas/NullableSignedDecimal"
+          $ref: '#/components/schemas/NullableSignedDecimal'
         nextFundingAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         maxPositionNotional:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         updatedAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     Sparkline:
       type: object
       required:
@@ -2568,19 +2598,19 @@ components:
         - prices
       properties:
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         prices:
           type: array
           description: Oldest first.
           items:
-            $ref: "#/components/schemas/Decimal"
+            $ref: '#/components/schemas/Decimal'
     BookLevel:
       type: array
       description: The price and the quantity.
       minItems: 2
       maxItems: 2
       items:
-        $ref: "#/components/schemas/Decimal"
+        $ref: '#/components/schemas/Decimal'
     OrderBook:
       type: object
       required:
@@ -2590,11 +2620,11 @@ components:
         bids:
           type: array
           items:
-            $ref: "#/components/schemas/BookLevel"
+            $ref: '#/components/schemas/BookLevel'
         asks:
           type: array
           items:
-            $ref: "#/components/schemas/BookLevel"
+            $ref: '#/components/schemas/BookLevel'
     Trade:
       type: object
       required:
@@ -2606,13 +2636,13 @@ components:
         - createdAt
       properties:
         id:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         price:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         qty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         side:
           type: string
           enum:
@@ -2620,7 +2650,7 @@ components:
             - sell
           description: The taker's side.
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     Candle:
       type: object
       required:
@@ -2634,21 +2664,21 @@ components:
         - lastTradeId
       properties:
         openTime:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         open:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         high:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         low:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         close:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         volume:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         quoteVolume:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         lastTradeId:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
     Asset:
       type: object
       required:
@@ -2659,7 +2689,7 @@ components:
         - networks
       properties:
         symbol:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         name:
           type: string
         precision:
@@ -2670,7 +2700,7 @@ components:
           type: array
           description: Empty for a trade-only asset.
           items:
-            $ref: "#/components/schemas/Network"
+            $ref: '#/components/schemas/Network'
     Network:
       type: object
       required:
@@ -2699,9 +2729,9 @@ components:
           type: integer
           description: Decimal places of the asset on this network.
         minWithdraw:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         withdrawFee:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         depositEnabled:
           type: boolean
         withdrawEnabled:
@@ -2727,11 +2757,11 @@ components:
         - maxPositionNotional
       properties:
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         base:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         quote:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         baseName:
           type: string
         rank:
@@ -2747,11 +2777,11 @@ components:
             - open
             - halted
         tickSize:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         stepSize:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         minNotional:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         basePrecision:
           type: integer
         quotePrecision:
@@ -2761,9 +2791,9 @@ components:
         maxLeverage:
           type: integer
         maintMarginRate:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         maxPositionNotional:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
     Favourite:
       type: object
       required:
@@ -2773,7 +2803,7 @@ components:
         userId:
           type: string
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
     OrderSide:
       type: string
       enum:
@@ -2794,7 +2824,8 @@ components:
         - post_only
     Order:
       type: object
-      description: For an order sized by `quoteQty`, `qty` equals `filledQty`.
+      description: >-
+        For an order sized by `quoteQty`, `qty` equals `filledQty`.
         `lockedAmount` is what the order still locks.
       required:
         - id
@@ -2837,7 +2868,7 @@ components:
         userId:
           type: string
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         kind:
           type: string
           enum:
@@ -2853,17 +2884,17 @@ components:
             - liquidation
             - auto_deleveraging
         side:
-          $ref: "#/components/schemas/OrderSide"
+          $ref: '#/components/schemas/OrderSide'
         type:
-          $ref: "#/components/schemas/OrderType"
+          $ref: '#/components/schemas/OrderType'
         timeInForce:
-          $ref: "#/components/schemas/TimeInForce"
+          $ref: '#/components/schemas/TimeInForce'
         price:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         protectionPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         triggerPrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         triggerDirection:
           type: string
           nullable: true
@@ -2872,18 +2903,20 @@ components:
             - fall
             - null
         qty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         quoteQty:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         leverage:
           type: integer
           nullable: true
         tp:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         sl:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         positionId:
-          description: The position that the order closes. Null for spot and opening orders.
+          description: >-
+            The position that the order closes. Null for spot and opening
+            orders.
           type: string
           nullable: true
         status:
@@ -2915,28 +2948,28 @@ components:
             - position_closed
             - null
         filledQty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         filledQuoteQty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         averagePrice:
-          $ref: "#/components/schemas/NullableDecimal"
+          $ref: '#/components/schemas/NullableDecimal'
         fee:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         feeAsset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         lockedAmount:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         lockedAsset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         triggeredAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         updatedAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     Fill:
       type: object
-      description: "`realisedPnl` is null unless the fill closes a position."
+      description: '`realisedPnl` is null unless the fill closes a position.'
       required:
         - id
         - orderId
@@ -2957,30 +2990,30 @@ components:
         orderId:
           type: string
         symbol:
-          $ref: "#/components/schemas/MarketSymbol"
+          $ref: '#/components/schemas/MarketSymbol'
         kind:
           type: string
           enum:
             - spot
             - futures
         side:
-          $ref: "#/components/schemas/OrderSide"
+          $ref: '#/components/schemas/OrderSide'
         price:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         qty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         quoteQty:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         fee:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         feeAsset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         realisedPnl:
-          $ref: "#/components/schemas/NullableSignedDecimal"
+          $ref: '#/components/schemas/NullableSignedDecimal'
         isMaker:
           type: boolean
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     Portfolio:
       type: object
       required:
@@ -2993,7 +3026,7 @@ components:
         balances:
           type: array
           items:
-            $ref: "#/components/schemas/Balance"
+            $ref: '#/components/schemas/Balance'
         positions:
           type: array
           items:
@@ -3006,30 +3039,32 @@ components:
               - margin
             properties:
               symbol:
-                $ref: "#/components/schemas/MarketSymbol"
+                $ref: '#/components/schemas/MarketSymbol'
               side:
                 type: string
                 enum:
                   - long
                   - short
               qty:
-                $ref: "#/components/schemas/Decimal"
+                $ref: '#/components/schemas/Decimal'
               entryValue:
-                $ref: "#/components/schemas/Decimal"
+                $ref: '#/components/schemas/Decimal'
               margin:
-                $ref: "#/components/schemas/Decimal"
+                $ref: '#/components/schemas/Decimal'
         openingValue:
           description: The value in USDT of the last snapshot at or before `since`, or 0.
           allOf:
-            - $ref: "#/components/schemas/Decimal"
+            - $ref: '#/components/schemas/Decimal'
         depositedValue:
-          description: The deposits after that snapshot, in USDT at the price of their time.
+          description: >-
+            The deposits after that snapshot, in USDT at the price of their
+            time.
           allOf:
-            - $ref: "#/components/schemas/Decimal"
+            - $ref: '#/components/schemas/Decimal'
         withdrawnValue:
           description: The withdrawals after that snapshot, valued in the same way.
           allOf:
-            - $ref: "#/components/schemas/Decimal"
+            - $ref: '#/components/schemas/Decimal'
     PortfolioSnapshot:
       type: object
       required:
@@ -3037,9 +3072,9 @@ components:
         - value
       properties:
         time:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         value:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
     BalanceLock:
       type: object
       required:
@@ -3057,9 +3092,9 @@ components:
         id:
           type: string
         amount:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         symbol:
           type: string
           nullable: true
@@ -3081,7 +3116,7 @@ components:
         - reference
       properties:
         id:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
         type:
           type: string
           enum:
@@ -3097,13 +3132,13 @@ components:
             - liquidation
             - forfeit
         asset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         amount:
-          $ref: "#/components/schemas/SignedDecimal"
+          $ref: '#/components/schemas/SignedDecimal'
         balanceAfter:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         reference:
           type: object
           description: The order, position, transfer or conversion that caused the entry.
@@ -3122,7 +3157,7 @@ components:
             id:
               type: string
             symbol:
-              $ref: "#/components/schemas/MarketSymbol"
+              $ref: '#/components/schemas/MarketSymbol'
             side:
               type: string
               enum:
@@ -3133,9 +3168,9 @@ components:
             network:
               type: string
             fromAsset:
-              $ref: "#/components/schemas/AssetSymbol"
+              $ref: '#/components/schemas/AssetSymbol'
             toAsset:
-              $ref: "#/components/schemas/AssetSymbol"
+              $ref: '#/components/schemas/AssetSymbol'
     SupportCategory:
       type: string
       enum:
@@ -3154,7 +3189,7 @@ components:
       maxItems: 20
       uniqueItems: true
       items:
-        $ref: "#/components/schemas/Uuid"
+        $ref: '#/components/schemas/Uuid'
     SupportReference:
       type: object
       nullable: true
@@ -3170,7 +3205,7 @@ components:
             - order
             - transfer
         id:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
     SupportRequest:
       type: object
       required:
@@ -3189,19 +3224,19 @@ components:
         - createdAt
       properties:
         id:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
         userId:
           type: string
         category:
-          $ref: "#/components/schemas/SupportCategory"
+          $ref: '#/components/schemas/SupportCategory'
         subject:
           type: string
         description:
           type: string
         attachments:
-          $ref: "#/components/schemas/SupportAttachments"
+          $ref: '#/components/schemas/SupportAttachments'
         reference:
-          $ref: "#/components/schemas/SupportReference"
+          $ref: '#/components/schemas/SupportReference'
         status:
           type: string
           enum:
@@ -3216,9 +3251,9 @@ components:
           type: string
           description: The first 200 characters.
         lastMessageAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     SupportMessage:
       type: object
       required:
@@ -3231,11 +3266,11 @@ components:
         - createdAt
       properties:
         id:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
         requestId:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
         clientMessageId:
-          $ref: "#/components/schemas/Uuid"
+          $ref: '#/components/schemas/Uuid'
         sender:
           type: string
           enum:
@@ -3244,9 +3279,9 @@ components:
         text:
           type: string
         attachments:
-          $ref: "#/components/schemas/SupportAttachments"
+          $ref: '#/components/schemas/SupportAttachments'
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     Upload:
       type: object
       required:
@@ -3275,14 +3310,14 @@ components:
         - lastUsedAt
       properties:
         network:
-          $ref: "#/components/schemas/NetworkCode"
+          $ref: '#/components/schemas/NetworkCode'
         address:
           type: string
         memo:
           type: string
           nullable: true
         lastUsedAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
     Transfer:
       type: object
       required:
@@ -3306,7 +3341,7 @@ components:
         - finishedAt
       properties:
         id:
-          $ref: "#/components/schemas/SerialId"
+          $ref: '#/components/schemas/SerialId'
         userId:
           type: string
         type:
@@ -3315,18 +3350,18 @@ components:
             - deposit
             - withdrawal
         asset:
-          $ref: "#/components/schemas/AssetSymbol"
+          $ref: '#/components/schemas/AssetSymbol'
         network:
-          $ref: "#/components/schemas/NetworkCode"
+          $ref: '#/components/schemas/NetworkCode'
         address:
           type: string
         memo:
           type: string
           nullable: true
         amount:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         fee:
-          $ref: "#/components/schemas/Decimal"
+          $ref: '#/components/schemas/Decimal'
         txHash:
           type: string
           nullable: true
@@ -3353,8 +3388,8 @@ components:
         isAwaitingReview:
           type: boolean
         createdAt:
-          $ref: "#/components/schemas/Timestamp"
+          $ref: '#/components/schemas/Timestamp'
         sentAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'
         finishedAt:
-          $ref: "#/components/schemas/NullableTimestamp"
+          $ref: '#/components/schemas/NullableTimestamp'

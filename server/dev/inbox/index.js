@@ -4,6 +4,7 @@ import { normalizeEmail } from '@daric/trading-rules/credentials';
 import { buildList } from '../../src/http/pagination.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { createDevRouter } from '../createDevRouter.js';
+import { waitForQueuedMail } from './waitForQueuedMail.js';
 
 const MAX_EMAIL_COUNT = 1000;
 
@@ -55,10 +56,18 @@ export async function startDevInbox({ config }) {
   const listEmails = (recipient) =>
     emails.filter(({ to }) => !recipient || to === normalizeEmail(recipient));
 
-  const router = createDevRouter();
-  router.get('/dev/emails', (request, response) =>
-    response.json(buildList(listEmails(request.query.to))),
-  );
+  function createFeature({ pool }) {
+    const router = createDevRouter();
+    router.get('/dev/emails', async (request, response) => {
+      await waitForQueuedMail(pool);
+      response.json(buildList(listEmails(request.query.to)));
+    });
+    return {
+      service: { listEmails },
+      router,
+      stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    };
+  }
 
   return {
     mailer: createSmtpMailer({
@@ -66,10 +75,6 @@ export async function startDevInbox({ config }) {
       mailFrom: 'Daric <no-reply@daric.test>',
       isTlsRequired: false,
     }),
-    createFeature: () => ({
-      service: { listEmails },
-      router,
-      stop: () => new Promise((resolve) => smtpServer.close(resolve)),
-    }),
+    createFeature,
   };
 }

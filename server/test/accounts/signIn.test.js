@@ -170,3 +170,12 @@ describe('PATCH /account', () => {
     await api.patch('/account').send({ kycStatus: 'verified' }).expect(400);
   });
 });
+
+test('GET /dev/emails has the code as soon as POST /auth/code has returned', async () => {
+  const email = 'immediate@example.com';
+  await server.api.post('/auth/code').send({ email });
+
+  const { body } = await server.api.get('/dev/emails').query({ to: email });
+
+  expect(body.items[0].subject).toMatch(/^\d{6} /);
+});
