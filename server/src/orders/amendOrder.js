@@ -86,8 +86,8 @@ export const amendOrder = {
     const market = batch.state.getOpenMarket(order.symbol);
     const changes = collectChanges(order, request);
     const amendedOrder = buildAmendedOrder(order, changes, request.triggerDirection);
-    const keepsPriority =
-      !changes.price && !changes.triggerPrice && amendedOrder.qty.lte(order.qty);
+    const isIncrease = changes.qty?.gt(order.qty) || changes.quoteQty?.gt(order.quoteQty);
+    const keepsPriority = !changes.price && !changes.triggerPrice && !isIncrease;
     if (!keepsPriority) {
       assertSubmittable(batch, amendedOrder);
     }

@@ -146,6 +146,20 @@ describe('PATCH /orders/{id}', () => {
     },
   );
 
+  test('to a larger quoteQty moves a stop order behind the others at its trigger', async () => {
+    const { buyer, seller, executeTradeAt } = await createFixture();
+    await executeTradeAt('100');
+    const stopBuy = { triggerPrice: '110', quoteQty: '120' };
+    const amendedOrder = await buyer.placeBuy({ ...stopBuy, quoteQty: '10' });
+    const laterOrder = await buyer.placeBuy(stopBuy);
+    await seller.placeSell({ price: '112', qty: '1' });
+
+    await readBody(sendAmendment(buyer, amendedOrder, { quoteQty: '120' }));
+    await executeTradeAt('110');
+
+    expect(await getOrder(buyer, laterOrder)).toMatchObject({ filledQty: '1' });
+  });
+
   test.each([
     [{ qty: '20' }, 'insufficient_balance'],
     [{ qty: '0.5' }, 'qty_below_filled'],
