@@ -4,6 +4,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 
 import { createDevServer } from '../../dev/createDevServer.js';
 import { dropDatabase } from '../../dev/database.js';
 import { MAX_QUEUE_LENGTH } from '../../src/engine/writer/CommandQueue.js';
+import { LazyTransaction } from '../../src/engine/writer/LazyTransaction.js';
 import { WRITER_APPLICATION_NAME } from '../../src/engine/writer/WriterSession.js';
 import { ApiError } from '../../src/http/ApiError.js';
 import { cancelAllOrders } from '../../src/orders/orderCommands.js';
@@ -109,6 +110,17 @@ describe('a lost connection', () => {
 
     expect(await buyer.placeBuy(BID)).toMatchObject({ status: 'open' });
   });
+});
+
+test('the status of a transaction from before a PostgreSQL crash is unknown', async () => {
+  const statsResetTimeBeforeCrash = '2000-01-01T00:00:00Z';
+  const client = await server.pool.connect();
+  onTestFinished(() => client.release());
+  const transaction = new LazyTransaction(client);
+  await transaction.query('SELECT 1');
+  await transaction.commit();
+
+  expect(await transaction.resolveStatus(server.pool, statsResetTimeBeforeCrash)).toBe('unknown');
 });
 
 test('a full queue refuses further commands with engine_overloaded', async () => {

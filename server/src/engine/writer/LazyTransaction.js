@@ -3,6 +3,18 @@ import { setTimeout as delay } from 'node:timers/promises';
 const STATUS_POLL_INTERVAL_MS = 100;
 const STATUS_TIMEOUT_MS = 3000;
 
+// After a crash or a failover, PostgreSQL reuses the id of a transaction that it has lost, so
+// `pg_xact_status` would describe another transaction.
+const STATUS_QUERY = `
+  SELECT CASE WHEN stats_reset IS DISTINCT FROM $2 THEN 'unknown' ELSE pg_xact_status($1) END AS status
+  FROM pg_stat_bgwriter`;
+
+/** Returns when PostgreSQL last reset its statistics. A crash or a failover changes this time. */
+export async function getStatsResetTime(db) {
+  const { rows } = await db.query('SELECT stats_reset::text AS time FROM pg_stat_bgwriter');
+  return rows[0].time;
+}
+
 /** A transaction that begins with its first query, so a batch that stores nothing does no I/O. */
 export class LazyTransaction {
   #client;
@@ -35,19 +47,18 @@ export class LazyTransaction {
   /**
    * After a failure, returns `aborted`, `committed` (only the COMMIT reply was lost) or `unknown`.
    * It asks through `pool`, because the transaction's own connection may be gone.
+   * @param {string} statsResetTime The result of `getStatsResetTime` on that connection.
    */
-  async resolveStatus(pool) {
+  async resolveStatus(pool, statsResetTime) {
     if (!this.#hasSentCommit) {
       return 'aborted';
     }
     const id = await this.#idPromise;
     const timeoutSignal = AbortSignal.timeout(STATUS_TIMEOUT_MS);
     while (!timeoutSignal.aborted) {
-      const result = await pool
-        .query('SELECT pg_xact_status($1) AS status', [id])
-        .catch(() => null);
+      const result = await pool.query(STATUS_QUERY, [id, statsResetTime]).catch(() => null);
       const status = result?.rows[0].status;
-      if (status === 'committed' || status === 'aborted') {
+      if (status && status !== 'in progress') {
         return status;
       }
       await delay(STATUS_POLL_INTERVAL_MS);

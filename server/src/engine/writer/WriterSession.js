@@ -4,7 +4,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { loadEngineState } from '../state/loadEngineState.js';
 import { applyCommands } from './applyCommands.js';
 import { CommandBatch } from './CommandBatch.js';
-import { LazyTransaction } from './LazyTransaction.js';
+import { getStatsResetTime, LazyTransaction } from './LazyTransaction.js';
 
 export const WRITER_APPLICATION_NAME = 'daric-engine';
 
@@ -35,6 +35,7 @@ export class WriterSession {
   #queue;
   #client;
   #state = null;
+  #statsResetTime = null;
 
   constructor(context, queue) {
     this.#context = context;
@@ -57,6 +58,7 @@ export class WriterSession {
   async connect() {
     await this.#client.connect();
     await this.#client.query(SESSION_SETTINGS);
+    this.#statsResetTime = await getStatsResetTime(this.#client);
   }
 
   close() {
@@ -84,7 +86,7 @@ export class WriterSession {
       outcomes = await applyCommands(batch, requests);
       await batch.commit();
     } catch (err) {
-      const status = await transaction.resolveStatus(pool);
+      const status = await transaction.resolveStatus(pool, this.#statsResetTime);
       logger.error({ err, status, commandCount: requests.length }, 'Engine batch failed');
       if (status !== 'committed') {
         await this.#recoverFromFailure(requests, status);
