@@ -2151,7 +2151,7 @@ components:
       pattern: ^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$
     SerialId:
       type: string
-      pattern: ^\d{1,18}$
+      pattern: ^(0|[1-9]\d{0,17})$
     NextCursor:
       type: string
       nullable: true

@@ -38,7 +38,7 @@ components:
     Timestamp: { type: string, format: date-time }
     NullableTimestamp: { type: string, format: date-time, nullable: true }
     Uuid: { type: string, pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' }
-    SerialId: { type: string, pattern: '^\d{1,18}$' }
+    SerialId: { type: string, pattern: '^(0|[1-9]\d{0,17})$' }
     NextCursor: { type: string, nullable: true }
     AssetSymbol: { type: string, pattern: '^[A-Z0-9]{1,20}$' }
     MarketSymbol: { type: string, pattern: '^[A-Z0-9-]{2,25}$' }

@@ -55,6 +55,7 @@ test.each([
   ['/portfolio', "query must have required property 'since'"],
   ['/portfolio?since=today', 'query/since must match format "date-time"'],
   ['/orders/first', 'path/id must match pattern'],
+  ['/orders/007', 'path/id must match pattern'],
 ])('GET %s returns 400 and names the cause', async (url, expectedDetail) => {
   const { body } = await api.get(url).expect(400);
   expect(body.detail).toContain(expectedDetail);
