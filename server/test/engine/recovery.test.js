@@ -78,6 +78,16 @@ describe('a command that fails after changing the state', () => {
   });
 });
 
+test('a write that fails because the disk is full returns 503', async () => {
+  server.services.engine.registerCommands({
+    writeToFullDisk: {
+      apply: (batch) => batch.addWrite((db) => db.query('DO $$ BEGIN RAISE disk_full; END $$')),
+    },
+  });
+
+  await expect(executeCommand('writeToFullDisk')).rejects.toMatchObject({ status: 503 });
+});
+
 describe('a lost connection', () => {
   test.each([
     { moment: 'before', isCommitDelivered: false },

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { isTransientDatabaseError } from '../../db/isTransientDatabaseError.js';
 import { getConnectionOptions } from '../../db/pool.js';
 import { ApiError } from '../../http/ApiError.js';
 import { loadEngineState } from '../state/loadEngineState.js';
@@ -22,7 +23,7 @@ export const createUnavailableError = () =>
   new ApiError(
     503,
     'service_unavailable',
-    'The engine has no database connection; retry the request',
+    'The engine cannot write to the database; retry the request',
   );
 
 /**
@@ -89,7 +90,7 @@ export class WriterSession {
       const status = await transaction.resolveStatus(pool, this.#statsResetTime);
       logger.error({ err, status, commandCount: requests.length }, 'Engine batch failed');
       if (status !== 'committed') {
-        await this.#recoverFromFailure(requests, status);
+        await this.#recoverFromFailure(requests, status, err);
         return;
       }
     }
@@ -99,16 +100,17 @@ export class WriterSession {
     batch.publishEvents(messageBus);
   }
 
-  async #recoverFromFailure(requests, status) {
+  async #recoverFromFailure(requests, status, cause) {
     await this.#client.query('ROLLBACK').catch(() => {
       this.isConnected = false;
     });
     if (status === 'aborted' && !requests[0].isRetry) {
       this.#queue.enqueueRetries(requests);
     } else {
-      const error = this.isConnected
-        ? new ApiError(500, 'internal_error', 'The engine failed to apply the command')
-        : createUnavailableError();
+      const isRetryable = !this.isConnected || isTransientDatabaseError(cause);
+      const error = isRetryable
+        ? createUnavailableError()
+        : new ApiError(500, 'internal_error', 'The engine failed to apply the command');
       requests.forEach(({ reject }) => reject(error));
     }
     this.#state = await loadEngineState(this.#client);
