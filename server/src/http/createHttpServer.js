@@ -4,7 +4,12 @@ import https from 'node:https';
 import express from 'express';
 
 // An idle connection outlasts a proxy's usual 60 s, so the proxy never reuses one that is closing.
-const TIMEOUTS = { keepAliveTimeout: 65_000, headersTimeout: 20_000, requestTimeout: 120_000 };
+const TIMEOUTS = {
+  keepAliveTimeout: 65_000,
+  headersTimeout: 20_000,
+  requestTimeout: 120_000,
+  connectionsCheckingInterval: 2000,
+};
 
 /**
  * Express sets the prototype of each request to `app.request`, and of each response to
