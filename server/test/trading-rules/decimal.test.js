@@ -1,4 +1,5 @@
 import {
+  compareDecimals,
   Decimal,
   isNegative,
   isZero,
@@ -38,4 +39,16 @@ test.each([
 
 test('toDecimal gives a number of another big.js constructor the settings of Decimal', () => {
   expect(toDecimal(Big('1e-9')).toString()).toBe('0.000000001');
+});
+
+test('compareDecimals has the sign of cmp', () => {
+  const values = createDecimalArbitrary(fc.integer({ min: -20, max: 2000 }));
+  fc.assert(
+    fc.property(values, values, (first, other) => {
+      for (const second of [other, first, first.plus(other), first.plus(other).minus(other)]) {
+        expect(Math.sign(compareDecimals(first, second))).toBe(first.cmp(second));
+      }
+    }),
+    { seed: 1, numRuns: 5000 },
+  );
 });

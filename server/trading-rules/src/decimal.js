@@ -18,7 +18,26 @@ export const toDecimal = (value) => (value?.constructor === Decimal ? value : ne
 // big.js documents `c` as the significant digits, `e` as the exponent and `s` as the sign.
 export const isZero = (decimal) => decimal.c[0] === 0;
 
+const isPositive = (decimal) => decimal.s === 1 && !isZero(decimal);
+
 export const isNegative = (decimal) => decimal.s === -1 && !isZero(decimal);
+
+/** Has the sign of `first.cmp(second)`, but does not copy `second` when both are positive. */
+export function compareDecimals(first, second) {
+  if (!isPositive(first) || !isPositive(second)) {
+    return first.cmp(second);
+  }
+  if (first.e !== second.e) {
+    return first.e - second.e;
+  }
+  const sharedDigitCount = Math.min(first.c.length, second.c.length);
+  for (let index = 0; index < sharedDigitCount; index += 1) {
+    if (first.c[index] !== second.c[index]) {
+      return first.c[index] - second.c[index];
+    }
+  }
+  return first.c.length - second.c.length;
+}
 
 const isPowerOfTen = (decimal) => decimal.c.length === 1 && decimal.c[0] === 1;
 

@@ -1,4 +1,5 @@
 import {
+  compareDecimals,
   Decimal,
   roundDown,
   roundDownToIncrement,
@@ -17,8 +18,10 @@ const SELL_PROTECTION_FACTOR = Decimal(1).minus(PRICE_PROTECTION_RATE);
 export const getOppositeSide = (side) => (side === 'buy' ? 'sell' : 'buy');
 
 /** Tests whether an order on `side` with `limitPrice` accepts a fill at `price`. */
-export const isPriceWithinLimit = (side, price, limitPrice) =>
-  side === 'buy' ? toDecimal(price).lte(limitPrice) : toDecimal(price).gte(limitPrice);
+export function isPriceWithinLimit(side, price, limitPrice) {
+  const comparison = compareDecimals(toDecimal(price), toDecimal(limitPrice));
+  return side === 'buy' ? comparison <= 0 : comparison >= 0;
+}
 
 /** Returns the worst price of a market order, rounded to the tick toward `bestPrice`. */
 export function calculateProtectionPrice({ side, bestPrice, tickSize }) {

@@ -1,16 +1,15 @@
 import { createRequire } from 'node:module';
+import { compareDecimals } from '@daric/trading-rules/decimal';
 
 // The package is CommonJS with a `default` member, which ESM loaders unwrap inconsistently.
 const { default: BTree } = createRequire(import.meta.url)('sorted-btree');
 
-export const compareAscending = (first, second) => first.cmp(second);
-export const compareDescending = (first, second) => second.cmp(first);
+export const compareAscending = compareDecimals;
+export const compareDescending = (first, second) => compareDecimals(second, first);
 
 /** Items sorted by price, and by insertion at an equal price. Updates are O(log n). */
 export class PriceQueue {
   #itemsByPrice;
-  /** The same sets by the price's text: a lookup here is cheaper than the tree's comparisons. */
-  #itemsByPriceText = new Map();
   #comparePrices;
 
   constructor(comparePrices) {
@@ -23,21 +22,17 @@ export class PriceQueue {
   }
 
   add(price, item) {
-    const priceText = price.toString();
-    let items = this.#itemsByPriceText.get(priceText);
+    let items = this.#itemsByPrice.get(price);
     if (!items) {
       items = new Set();
-      this.#itemsByPriceText.set(priceText, items);
       this.#itemsByPrice.set(price, items);
     }
     items.add(item);
   }
 
   delete(price, item) {
-    const priceText = price.toString();
-    const items = this.#itemsByPriceText.get(priceText);
+    const items = this.#itemsByPrice.get(price);
     if (items?.delete(item) && items.size === 0) {
-      this.#itemsByPriceText.delete(priceText);
       this.#itemsByPrice.delete(price);
     }
   }
