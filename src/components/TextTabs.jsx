@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS, createStylesHook, GUTTER, HEIGHTS } from '../theme';
 import { AppText } from './AppText';
@@ -33,9 +33,22 @@ export function TextTabs({ options, value, onChange, accessory }) {
     .slice(0, selectedIndex)
     .reduce((offset, option) => offset + widthsByValue[option.value], widthsByValue[value] / 2);
 
+  // Brings the selected tab into view when the labels are wider than the screen.
+  const scrollViewRef = useRef(null);
+  const { width: windowWidth } = useWindowDimensions();
+  useEffect(() => {
+    if (underlineCenterX > 0) {
+      scrollViewRef.current.scrollTo({
+        x: Math.max(0, underlineCenterX - windowWidth / 2),
+        animated: false,
+      });
+    }
+  }, [underlineCenterX, windowWidth]);
+
   return (
     <View style={styles.container}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
